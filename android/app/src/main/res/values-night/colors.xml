@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#90CAF9</color>
+</resources>
