@@ -1,0 +1,77 @@
+import { requireRole, requireVisible } from "../../rules/access.js";
+import {
+    acceptOrder,
+    approveOrder,
+    cancelOrder,
+    reviseOrder,
+} from "../../rules/decisions.js";
+import { formatOrderNumber } from "../../rules/orderTerms.js";
+import { findById } from "../../rules/reference.js";
+import { refusal } from "../../rules/refusal.js";
+import {
+    applyStockMoves,
+    stockMoves,
+    withMaxQuantities,
+} from "../../rules/stock.js";
+import { submissionOf } from "../../rules/submission.js";
+import { patchRow } from "./rows.js";
+import { slipUrlsOf } from "./slips.js";
+
+const contextOf = ({ tables, user, now }) => ({
+    user,
+    now,
+    rows: tables,
+    ownSlips: slipUrlsOf(tables, user),
+});
+
+const nextNumber = orders => {
+    const serials = orders.map(({ number }) => Number(/\d+$/.exec(number)));
+    return formatOrderNumber(
+        serials.reduce((last, serial) => Math.max(last, serial), 0) + 1,
+    );
+};
+
+const store = (tables, before, after) => {
+    tables.orders = before
+        ? patchRow(tables.orders, before.id, after)
+        : [...tables.orders, after];
+    tables.products = applyStockMoves(
+        tables.products,
+        stockMoves(before, after),
+    );
+    return withMaxQuantities(after, tables.products);
+};
+
+export const getOrder = ({ tables, user }, id) => {
+    const order = findById(tables.orders, id);
+    requireVisible(user, order);
+    return withMaxQuantities(order, tables.products);
+};
+
+export const placeOrder = (request, body) => {
+    const { tables, user } = request;
+    requireRole(user, "dealer");
+    const content = JSON.stringify([user.dealerId, submissionOf(body)]);
+
+    // A replay is answered before any check against today's stock and prices.
+    if (findById(tables.orders, body.id)) {
+        if (findById(tables.submissions, body.id)?.content !== content) {
+            throw refusal("orderIdTaken");
+        }
+        return getOrder(request, body.id);
+    }
+
+    const order = acceptOrder(body, contextOf(request));
+    tables.submissions = [...tables.submissions, { id: order.id, content }];
+    return store(tables, null, { ...order, number: nextNumber(tables.orders) });
+};
+
+const review = decide => (request, id, edit) => {
+    const stored = findById(request.tables.orders, id);
+    const order = decide(stored, edit, contextOf(request));
+    return store(request.tables, stored, order);
+};
+
+export const saveOrder = review(reviseOrder);
+export const approve = review(approveOrder);
+export const cancel = review(cancelOrder);
