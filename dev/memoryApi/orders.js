@@ -14,6 +14,7 @@ import {
     withMaxQuantities,
 } from "../../rules/stock.js";
 import { submissionOf } from "../../rules/submission.js";
+import { serialOf } from "../demo/serialOf.js";
 import { patchRow } from "./rows.js";
 import { slipUrlsOf } from "./slips.js";
 
@@ -24,12 +25,10 @@ const contextOf = ({ tables, user, now }) => ({
     ownSlips: slipUrlsOf(tables, user),
 });
 
-const nextNumber = orders => {
-    const serials = orders.map(({ number }) => Number(/\d+$/.exec(number)));
-    return formatOrderNumber(
-        serials.reduce((last, serial) => Math.max(last, serial), 0) + 1,
+const nextNumber = orders =>
+    formatOrderNumber(
+        orders.reduce((last, order) => Math.max(last, serialOf(order)), 0) + 1,
     );
-};
 
 const store = (tables, before, after) => {
     tables.orders = before
