@@ -1,0 +1,73 @@
+import { createStore } from "zustand/vanilla";
+import { oneRunAtATime } from "../stores/turns.js";
+import { createSendSteps } from "./sendSteps.js";
+
+const FIRST_WAIT_MS = 2000;
+const LONGEST_WAIT_MS = 60_000;
+
+/** Sends one user's queued drafts, one at a time, in the order submitted. */
+export const createSender = ({
+    device,
+    drafts,
+    client,
+    canSend,
+    onPlaced,
+    onRefused,
+}) => {
+    const store = createStore(() => ({
+        sendingId: null,
+        isStalled: false,
+        placed: {},
+        // Orders that the server already held, without the dealer's last edits.
+        placedEarlier: {},
+        sendNow: () => sendNow(),
+    }));
+    let waitMs = FIRST_WAIT_MS;
+    let timer;
+
+    const advance = createSendSteps({
+        drafts,
+        client,
+        slipFiles: device.slipFiles,
+        onRefused,
+        onPlaced: ({ order, isEarlier }) => {
+            store.setState(({ placed, placedEarlier }) => ({
+                placed: { ...placed, [order.id]: order },
+                ...(isEarlier && {
+                    placedEarlier: { ...placedEarlier, [order.id]: true },
+                }),
+            }));
+            onPlaced(order);
+        },
+    });
+
+    const stall = () => {
+        store.setState({ sendingId: null, isStalled: true });
+        if (canSend()) {
+            timer = setTimeout(wake, waitMs);
+            waitMs = Math.min(2 * waitMs, LONGEST_WAIT_MS);
+        }
+    };
+
+    const sendAll = async () => {
+        clearTimeout(timer);
+        while (canSend() && drafts.nextToSend()) {
+            const draft = drafts.nextToSend();
+            store.setState({ sendingId: draft.id });
+            await advance(draft);
+            waitMs = FIRST_WAIT_MS;
+            store.setState({ isStalled: false });
+        }
+        store.setState(({ isStalled }) => ({
+            sendingId: null,
+            isStalled: isStalled && Boolean(drafts.nextToSend()),
+        }));
+    };
+
+    const wake = oneRunAtATime(() => sendAll().catch(stall));
+
+    // A draft that could not be read before may belong at the front.
+    const sendNow = () => drafts.retry().then(wake);
+
+    return { store, wake, sendNow, close: () => clearTimeout(timer) };
+};
