@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import { hash, verify } from "@node-rs/argon2";
 
 // Argon2id with 19 MiB and two passes.
@@ -10,3 +11,6 @@ export const isRightPassword = (passwordHash, password) =>
     passwordHash
         ? verify(passwordHash, password)
         : hashPassword(password).then(() => false);
+
+/** A quick hash, for what is looked up and must not be stored as it is. */
+export const digestOf = text => createHash("sha256").update(text).digest();

@@ -1,0 +1,82 @@
+import compress from "@fastify/compress";
+import helmet from "@fastify/helmet";
+import Fastify from "fastify";
+import { LIMITS } from "../rules/limits.js";
+import { accountRoutes, authenticate, signInRoute } from "./auth/routes.js";
+import { createPool } from "./db/pool.js";
+import { sendNotFound, sendRefusal } from "./http/errors.js";
+import { FORMATS } from "./http/shapes.js";
+import { orderRoutes } from "./orders/routes.js";
+import { referenceRoute } from "./reference/route.js";
+import { slipRoutes } from "./slips/routes.js";
+
+const SECOND = 1000;
+
+const openPools = (app, databaseUrl) => {
+    const open = max =>
+        createPool(databaseUrl, {
+            max,
+            // Neither side waits for ever on a peer that vanished, holding locks.
+            query_timeout: 30 * SECOND,
+            idle_in_transaction_session_timeout: 30 * SECOND,
+        });
+    app.decorate("pool", open(10));
+    // Checking a password is slow, so a flood of sign-ins queues apart from orders.
+    app.decorate("passwordPool", open(2));
+    app.addHook("onClose", () =>
+        Promise.all([app.pool.end(), app.passwordPool.end()]),
+    );
+};
+
+const setReplyHeaders = app => {
+    let isClosing = false;
+    app.addHook("preClose", async () => {
+        isClosing = true;
+    });
+    app.addHook("onSend", async (request, reply) => {
+        reply.header("cache-control", "no-store");
+        // A connection kept alive after its last reply would hold up the exit.
+        if (isClosing) {
+            reply.header("connection", "close");
+        }
+    });
+};
+
+const signedInRoutes = async app => {
+    app.decorateRequest("user", null);
+    app.addHook("onRequest", authenticate);
+    app.register(accountRoutes);
+    app.register(referenceRoute);
+    app.register(slipRoutes);
+    app.register(orderRoutes);
+};
+
+/** The API, on a migrated database. `now` is the orders' clock, in milliseconds. */
+export const buildServer = async ({ databaseUrl, logger, now = Date.now }) => {
+    const app = Fastify({
+        logger,
+        bodyLimit: LIMITS.bodyBytes,
+        // Long enough for a slip on a 2G link.
+        requestTimeout: 300 * SECOND,
+        ajv: { customOptions: { coerceTypes: false, formats: FORMATS } },
+        frameworkErrors: sendRefusal,
+    });
+    app.decorate("now", () => new Date(now()).toISOString());
+    app.setErrorHandler(sendRefusal);
+    app.setNotFoundHandler(sendNotFound);
+    openPools(app, databaseUrl);
+    setReplyHeaders(app);
+    await app.register(helmet);
+    await app.register(compress, {
+        encodings: ["gzip"],
+        globalDecompression: false,
+    });
+
+    app.get("/health", { logLevel: "warn" }, async () => {
+        await app.pool.query("SELECT 1");
+        return { status: "ok" };
+    });
+    app.register(signInRoute);
+    app.register(signedInRoutes);
+    return app;
+};
