@@ -1,4 +1,4 @@
-import { requireRole, requireVisible } from "../../rules/access.js";
+import { requireVisible } from "../../rules/access.js";
 import {
     acceptOrder,
     approveOrder,
@@ -49,7 +49,6 @@ export const getOrder = ({ tables, user }, id) => {
 
 export const placeOrder = (request, body) => {
     const { tables, user } = request;
-    requireRole(user, "dealer");
     const content = JSON.stringify([user.dealerId, submissionOf(body)]);
 
     // A replay is answered before any check against today's stock and prices.
