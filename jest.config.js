@@ -8,6 +8,6 @@ module.exports = {
     ],
     setupFilesAfterEnv: ["<rootDir>/test/app/setup.js"],
     transformIgnorePatterns: [
-        "node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/flash-list|expo|standard-navigation))",
+        "node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/flash-list|@bam.tech|expo|standard-navigation))",
     ],
 };
