@@ -19,3 +19,10 @@ export const createPool = (databaseUrl, options) => {
     });
     return outliveErrors(pool).on("connect", outliveErrors);
 };
+
+// SQLSTATE classes 08, 53 and 57 are a failed connection, a lack of resources and
+// a shutdown. The driver's own errors about connections carry no code.
+export const isDatabaseAway = ({ code, message }) =>
+    code
+        ? /^(08|53|57|E[A-Z]{4,}$|EAI_)/.test(code)
+        : /connect|timeout/i.test(message);

@@ -1,5 +1,6 @@
 import { LIMITS } from "../../rules/limits.js";
 import { Refusal, refusal } from "../../rules/refusal.js";
+import { isDatabaseAway } from "../db/pool.js";
 
 const FAULT_BY_KEYWORD = {
     required: () => ({ code: "required" }),
@@ -28,13 +29,6 @@ export const malformed = (path, expected) =>
 
 export const tooLarge = (path, max) =>
     refusal("tooLarge", [{ path, code: "tooManyBytes", max }]);
-
-// SQLSTATE classes 08, 53 and 57 are a failed connection, a lack of resources and
-// a shutdown. The driver's own errors about connections carry no code.
-const isDatabaseAway = ({ code, message }) =>
-    code
-        ? /^(08|53|57|E[A-Z]{4,}$|EAI_)/.test(code)
-        : /connect|timeout/i.test(message);
 
 const refusalOf = error => {
     if (error instanceof Refusal) {
