@@ -27,7 +27,10 @@ const sectionsFor = (tables, user) => {
             ({ stock, reserved, ...product }) => product,
         ),
         stock: remainingStock(tables.products),
-        dealers: byName(dealers),
+        dealers: byName(dealers).map(dealer => ({
+            ...dealer,
+            creditAreaIds: [...dealer.creditAreaIds].sort(),
+        })),
         locations: byName(
             tables.locations.filter(row => findById(dealers, row.dealerId)),
         ),
