@@ -1,11 +1,12 @@
 import { userInfo } from "node:os";
 import { createPool } from "../server/db/pool.js";
 
+const LOCAL_DATABASE = "formash_dev";
 const NO_SUCH_DATABASE = "3D000";
 
 // The role is named because `pg` would take it from USER, which may be unset.
 const localUrl = () =>
-    `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/formash_dev`;
+    `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/${LOCAL_DATABASE}`;
 
 /** The database of `npm run dev`. Tests make theirs on the same server. */
 export const devDatabaseUrl = () => process.env.DATABASE_URL || localUrl();
@@ -40,11 +41,10 @@ export const dropDatabase = name =>
 export const reachDevDatabase = async () => {
     try {
         await queryOnce(devDatabaseUrl(), "SELECT 1");
-        return devDatabaseUrl();
     } catch (error) {
         if (error.code !== NO_SUCH_DATABASE || process.env.DATABASE_URL) {
             throw error;
         }
-        return createDatabase("formash_dev");
+        await createDatabase(LOCAL_DATABASE);
     }
 };

@@ -85,7 +85,7 @@ const asDealer = person => {
     return { ...person, role: "dealer", zoneId, reportingTo: incharge.name };
 };
 
-// No operator has the prefix 010, so these numbers ring nobody.
+// Real mobile numbers start with 013 to 019, so these ring nobody.
 const USERS = [...PROPRIETORS.map(asDealer), ...INCHARGES.map(asIncharge)].map(
     ({ route, ...person }) => ({
         id: person.employeeId.toLowerCase(),
@@ -97,13 +97,10 @@ const USERS = [...PROPRIETORS.map(asDealer), ...INCHARGES.map(asIncharge)].map(
     }),
 );
 
-/** Someone who is not in `logins` gets a password that nobody knows. */
 export const usersWith = logins =>
     USERS.map(user => ({
         ...user,
-        password:
-            logins.find(login => login.employeeId === user.employeeId)
-                ?.password ?? String(Math.random()),
+        ...logins.find(login => login.employeeId === user.employeeId),
     }));
 
 export const describeLogin = ({ employeeId }) => {
