@@ -2,11 +2,7 @@ import { refusal } from "../../rules/refusal.js";
 import { returnedDraft } from "../stores/drafts.js";
 import { patchPayments } from "../stores/draftSlips.js";
 import { bodyOf } from "../stores/storedDrafts.js";
-
-// With these our server has judged what was sent, and would say the same again.
-const FINAL_STATUSES = [400, 403, 413, 415, 422];
-
-const isFinal = error => FINAL_STATUSES.includes(error.status);
+import { answerTo, isFinal } from "./answers.js";
 
 const slipPath = at => `payments.${at}.slipUrl`;
 
@@ -72,32 +68,6 @@ export const createSendSteps = ({
             : upload(draft, slips[0]));
     };
 
-    // A post that was given up on reached the server late, with older content.
-    const findEarlier = async (id, conflict) => {
-        try {
-            return { order: await client.getOrder(id), isEarlier: true };
-        } catch (error) {
-            if (error.code !== "notFound") {
-                throw error;
-            }
-            return { reason: conflict };
-        }
-    };
-
-    const answerTo = async body => {
-        try {
-            return { order: await client.placeOrder(body) };
-        } catch (error) {
-            if (error.code === "orderIdTaken") {
-                return findEarlier(body.id, error);
-            }
-            if (!isFinal(error)) {
-                throw error;
-            }
-            return { reason: error };
-        }
-    };
-
     // A server restored from a backup has lost slips that the phone still has.
     // They are uploaded once more before the dealer is troubled.
     const settleRefusal = async (draft, reason) => {
@@ -127,7 +97,7 @@ export const createSendSteps = ({
         if (!(await drafts.replace(queued, draft))) {
             return;
         }
-        const answer = await answerTo(bodyOf(draft));
+        const answer = await answerTo(client, bodyOf(draft));
         if (answer.order) {
             onPlaced(answer);
             await drafts.removeSent(draft.id);

@@ -16,6 +16,7 @@ const copyOf = value => JSON.parse(JSON.stringify(value));
 export const createDrafts = ({ device, userId, onSubmit, onQueueChange }) => {
     const list = createDraftList(device, userId);
     const { store, all, find, showThenWrite, writeThenShow } = list;
+    const submitting = new Map();
     const sentIds = new Set();
 
     // Places are counted, not timed, since a phone's clock can be set back.
@@ -24,7 +25,8 @@ export const createDrafts = ({ device, userId, onSubmit, onQueueChange }) => {
             .filter(({ status }) => status === "queued")
             .sort((one, other) => one.queuePlace - other.queuePlace);
 
-    const isEditable = id => find(id)?.status === "draft";
+    const isEditable = id =>
+        find(id)?.status === "draft" && !submitting.has(id);
 
     const save = async ({ id, createdAt, form, wizard }) => {
         if (list.isTaken(id) && !isEditable(id)) {
@@ -35,19 +37,18 @@ export const createDrafts = ({ device, userId, onSubmit, onQueueChange }) => {
             ...(held ?? { id, createdAt, ...EDITABLE, returned: null }),
             ...copyOf({ form, wizard }),
         });
-        // A submit or a delete that was already under way wins over this edit.
+        // A delete that was already under way wins over this edit.
         return (await showThenWrite(id, draft)) && isEditable(id);
     };
 
-    const submit = async id => {
+    const enqueue = async id => {
         const reviewed = find(id);
         const isQueued = await writeThenShow(id, draft =>
             draft.status === "queued"
                 ? draft
                 : {
-                      ...withUploadsOf(draft, reviewed),
+                      ...draft,
                       status: "queued",
-                      attempted: false,
                       queuePlace: (queue().pop()?.queuePlace ?? 0) + 1,
                       returned: null,
                   },
@@ -58,6 +59,17 @@ export const createDrafts = ({ device, userId, onSubmit, onQueueChange }) => {
         } else if (!sentIds.has(id)) {
             throw new Error(`There is no draft ${id} to submit`);
         }
+    };
+
+    // A second tap shares the outcome of the first.
+    const submit = id => {
+        if (!submitting.has(id)) {
+            submitting.set(
+                id,
+                enqueue(id).finally(() => submitting.delete(id)),
+            );
+        }
+        return submitting.get(id);
     };
 
     const changeUnlessLocked = async (id, change) => {
@@ -73,7 +85,7 @@ export const createDrafts = ({ device, userId, onSubmit, onQueueChange }) => {
 
     const reopen = id =>
         changeUnlessLocked(id, draft =>
-            isEditable(id) ? draft : { ...draft, ...EDITABLE },
+            draft.status === "draft" ? draft : { ...draft, ...EDITABLE },
         );
 
     const remove = async id =>

@@ -1,0 +1,132 @@
+// What the app promises a dealer, checked once the world has calmed down.
+import assert from "node:assert/strict";
+
+/** The last act of these kinds that surely happened, and any that may have since. */
+const standing = ({ acts }, kinds) => {
+    const fitting = acts.filter(({ kind }) => kinds.includes(kind));
+    return fitting.slice(
+        Math.max(
+            0,
+            fitting.findLastIndex(act => act.doneAt),
+        ),
+    );
+};
+
+const decisionsOn = order => standing(order, ["submit", "reopen", "remove"]);
+
+const mayBe = (order, kind) =>
+    decisionsOn(order).some(act => act.kind === kind);
+
+const surelyWas = (order, kind) =>
+    decisionsOn(order).some(act => act.kind === kind && act.doneAt);
+
+const checkPlaced = (order, { placed, draft, slipNameOf }) => {
+    assert.equal(placed.dealerId, `${order.userId}Co`, "sent as someone else");
+
+    const submits = order.isOvertaken ? order.acts : decisionsOn(order);
+    const submit = submits.find(
+        ({ kind, form }) =>
+            kind === "submit" && form.remarks === placed.remarks,
+    );
+    assert.ok(submit, "placed, but not as the dealer last left it");
+    assert.deepEqual(
+        placed.payments.map(({ slipUrl }) => slipUrl && slipNameOf(slipUrl)),
+        submits
+            .findLast(({ form }) => form.remarks === placed.remarks)
+            .form.payments.map(({ slipLocalPath }) => slipLocalPath),
+        "placed without its own slips",
+    );
+    assert.ok(order.isOvertaken || !draft, "placed, and a draft as well");
+};
+
+const checkDraft = (order, { draft, slipFiles }) => {
+    assert.equal(draft.status, "draft", "left in the queue");
+    assert.ok(!surelyWas(order, "remove"), "back after it was deleted");
+    assert.ok(
+        standing(order, ["save", "submit"]).some(
+            ({ form }) => form.remarks === draft.form.remarks,
+        ),
+        "a saved edit was lost",
+    );
+    if (surelyWas(order, "submit") && !mayBe(order, "reopen")) {
+        assert.ok(draft.returned, "returned without a reason");
+    }
+    if (draft.returned) {
+        assert.ok(
+            order.reasonAt || order.hasLostSlip,
+            "returned for a false reason",
+        );
+        assert.notEqual(
+            draft.returned.code,
+            "orderIdTaken",
+            "returned though the server holds it",
+        );
+    }
+    for (const { slipLocalPath: name } of draft.form.payments) {
+        assert.ok(
+            !name || order.hasLostSlip || slipFiles.includes(name),
+            "a draft's slip was deleted",
+        );
+    }
+};
+
+const waitingSince = (order, time) => {
+    const last = order.acts.findLast(
+        ({ kind, askedAt }) => kind !== "save" && askedAt < time,
+    );
+    const isSettled =
+        order.acceptedAt <= time || order.reasonAt > last?.askedAt;
+    const isExcused = order.hasLostSlip || order.mayLoseTurn;
+    return last?.kind === "submit" && !isSettled && !isExcused
+        ? last.doneAt
+        : undefined;
+};
+
+const checkTurn = (order, others) => {
+    const submit = order.acts.findLast(
+        ({ kind, askedAt }) => kind === "submit" && askedAt < order.acceptedAt,
+    );
+    for (const other of others.filter(
+        ({ userId }) => userId === order.userId,
+    )) {
+        assert.ok(
+            !(waitingSince(other, order.acceptedAt) < submit.askedAt),
+            `placed before ${other.id}`,
+        );
+    }
+};
+
+/** Throws on a broken promise. Otherwise gives how each order ended. */
+export const checkPromises = ({ api, device }, ledger, drafts) => {
+    const { orders: onServer, slips } = api.backOffice.dump();
+    const orders = [...ledger.orders.values()];
+    const slipNameOf = url =>
+        Buffer.from(slips.find(({ id }) => url.endsWith(id)).bytes).toString();
+
+    return orders.map(order => {
+        const [placed, ...doubles] = onServer.filter(({ remarks }) =>
+            remarks.startsWith(`${order.id}/`),
+        );
+        const draft = drafts.find(({ id }) => id === order.id);
+        assert.equal(doubles.length, 0, "placed twice");
+        if (draft) {
+            checkDraft(order, { draft, slipFiles: device.slipFiles.names() });
+        }
+        if (placed) {
+            checkPlaced(order, { placed, draft, slipNameOf });
+            if (order.isOvertaken) {
+                return "placedLate";
+            }
+            checkTurn(order, orders);
+            return "placed";
+        }
+        if (draft) {
+            return draft.returned ? "returned" : "draft";
+        }
+        if (mayBe(order, "remove")) {
+            return "deleted";
+        }
+        assert.ok(!order.acts.some(({ doneAt }) => doneAt), "lost");
+        return "neverSaved";
+    });
+};
