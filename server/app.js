@@ -1,6 +1,6 @@
 import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
-import Fastify from "fastify";
+import Fastify, { LogController } from "fastify";
 import { LIMITS } from "../rules/limits.js";
 import { accountRoutes, authenticate, signInRoute } from "./auth/routes.js";
 import { createPool } from "./db/pool.js";
@@ -42,6 +42,16 @@ const setReplyHeaders = app => {
     });
 };
 
+// No header, body or query string, since any of them may hold a secret.
+const logReply = async ({ log, method, url, user }, reply) =>
+    log.info({
+        method,
+        path: url.split("?")[0],
+        status: reply.statusCode,
+        ms: Math.round(reply.elapsedTime),
+        userId: user?.id,
+    });
+
 const signedInRoutes = async app => {
     app.decorateRequest("user", null);
     app.addHook("onRequest", authenticate);
@@ -55,6 +65,7 @@ const signedInRoutes = async app => {
 export const buildServer = async ({ databaseUrl, logger, now = Date.now }) => {
     const app = Fastify({
         logger,
+        logController: new LogController({ disableRequestLogging: true }),
         bodyLimit: LIMITS.bodyBytes,
         // Long enough for a slip on a 2G link.
         requestTimeout: 300 * SECOND,
@@ -64,6 +75,7 @@ export const buildServer = async ({ databaseUrl, logger, now = Date.now }) => {
     app.decorate("now", () => new Date(now()).toISOString());
     app.setErrorHandler(sendRefusal);
     app.setNotFoundHandler(sendNotFound);
+    app.addHook("onResponse", logReply);
     openPools(app, databaseUrl);
     setReplyHeaders(app);
     await app.register(helmet);
