@@ -119,13 +119,14 @@ export const reviseOrder = (stored, edit, context) => {
 export const approveOrder = (stored, edit, context) =>
     decide("approved", reviseOrder(stored, edit, context), context);
 
+export const findReasonFaults = reason =>
+    listFaults({ reason: checkPresent(reason) ?? checkLength(reason) });
+
 /** Needs only `user` and `now` of the context. */
 export const cancelOrder = (stored, request, context) => {
     const { reason } = request;
     requireOpen(stored, request, context.user);
-    refuseFaults(
-        listFaults({ reason: checkPresent(reason) ?? checkLength(reason) }),
-    );
+    refuseFaults(findReasonFaults(reason));
     return {
         ...decide("cancelled", stored, context),
         cancelReason: reason.trim(),

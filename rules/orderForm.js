@@ -32,7 +32,7 @@ export const formOfOrder = order => ({
     })),
 });
 
-const amountOf = row => parseAmount(row.amount).value ?? 0;
+export const typedAmountOf = row => parseAmount(row.amount).value ?? 0;
 
 /** A sole credit area takes all that was paid, whatever its field holds. */
 export const hasSoleArea = form => form.allocations.length === 1;
@@ -41,7 +41,7 @@ export const hasSoleArea = form => form.allocations.length === 1;
 export const orderOfForm = form => {
     const payments = form.payments.map(payment => ({
         ...payment,
-        amount: amountOf(payment),
+        amount: typedAmountOf(payment),
         refNo: toLatinDigits(payment.refNo).trim(),
     }));
     const paidTotal = sumAmounts(payments.map(({ amount }) => amount));
@@ -50,7 +50,7 @@ export const orderOfForm = form => {
         payments,
         allocations: form.allocations.map(allocation => ({
             ...allocation,
-            amount: hasSoleArea(form) ? paidTotal : amountOf(allocation),
+            amount: hasSoleArea(form) ? paidTotal : typedAmountOf(allocation),
         })),
         ...(form.lines.length === 0 && {
             transportType: null,
@@ -66,6 +66,14 @@ const findTypingFaults = (form, section) =>
         return fault ? { path: `${section}.${at}.amount`, ...fault } : [];
     });
 
+// Sending without the slip is the dealer's choice to make, not the app's.
+const findLostSlips = ({ payments }) =>
+    payments.flatMap(({ slipMissing }, at) =>
+        slipMissing
+            ? { path: `payments.${at}.slipUrl`, code: "slipMissing" }
+            : [],
+    );
+
 /** `context` is that of `findOrderFaults`. */
 export const findFormFaults = (form, context) => {
     const typingFaults = [
@@ -77,6 +85,7 @@ export const findFormFaults = (form, context) => {
     ];
     return [
         ...typingFaults,
+        ...findLostSlips(form),
         ...findOrderFaults(orderOfForm(form), context).filter(
             ({ path }) => !typingFaults.some(fault => fault.path === path),
         ),

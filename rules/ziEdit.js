@@ -20,6 +20,19 @@ const EDITABLE_FIELDS = [
 export const hasZiEdits = edit =>
     EDITABLE_FIELDS.some(field => edit[field] !== undefined);
 
+/** What a ZI sends of an edited order. */
+export const ziEditOf = order => ({
+    ...Object.fromEntries(EDITABLE_FIELDS.map(field => [field, order[field]])),
+    lines: order.lines.map(({ id, productId, unitPrice, approvedQty }) => ({
+        id,
+        productId,
+        unitPrice,
+        approvedQty,
+    })),
+    payments: order.payments.map(paymentFields),
+    allocations: order.allocations.map(allocationFields),
+});
+
 /** A dealer may remove the lines of a draft, and a ZI only those a ZI added. */
 export const canRemoveLine = (role, line) => line.addedBy === role;
 
