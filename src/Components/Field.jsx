@@ -1,0 +1,53 @@
+import { useContext, useEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { space } from "../Config/layout";
+import AppText from "./AppText";
+import { FormScrollContext } from "./FormScroll";
+
+/** A control with its label and error. While `isActive`, it is kept in sight. */
+const Field = ({
+    label,
+    isRequired = false,
+    isActive = false,
+    error,
+    footnote,
+    children,
+}) => {
+    const box = useRef(null);
+    const scroll = useContext(FormScrollContext);
+
+    useEffect(() => {
+        if (isActive) {
+            const field = box.current;
+            scroll.keepInSight(field);
+            return () => scroll.release(field);
+        }
+    }, [isActive, scroll]);
+
+    return (
+        <View ref={box} collapsable={false} style={styles.field}>
+            {label && (
+                <AppText variant="label">
+                    {isRequired ? `${label} *` : label}
+                </AppText>
+            )}
+            {children}
+            {error ? (
+                <AppText
+                    role="alert"
+                    aria-live="polite"
+                    variant="caption"
+                    tone="danger"
+                >
+                    {error}
+                </AppText>
+            ) : null}
+            {footnote}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({ field: { gap: space.xs } });
+
+export default Field;

@@ -1,0 +1,46 @@
+import { useContext, useId, useLayoutEffect } from "react";
+import Modal from "react-native-modal";
+
+import { SetOverlaysContext } from "./OverlayHost";
+
+const APPEAR = { from: { opacity: 0.8 }, to: { opacity: 1 } };
+const APPEAR_MS = 100;
+
+/**
+ * A modal that is open while it is mounted. It is drawn inside its screen and
+ * not in a native window of its own, so the keyboard stays up as the focus moves
+ * in and out of it, and one can open on top of another.
+ */
+const Overlay = ({ onClose, style, children }) => {
+    const id = useId();
+    const setOverlays = useContext(SetOverlaysContext);
+
+    useLayoutEffect(() => {
+        const modal = (
+            <Modal
+                isVisible
+                coverScreen={false}
+                useNativeDriver
+                animationIn={APPEAR}
+                animationInTiming={APPEAR_MS}
+                backdropOpacity={0.55}
+                backdropTransitionInTiming={APPEAR_MS}
+                onBackdropPress={onClose}
+                onBackButtonPress={onClose}
+                style={style}
+            >
+                {children}
+            </Modal>
+        );
+        setOverlays(overlays => ({ ...overlays, [id]: modal }));
+    }, [id, setOverlays, onClose, style, children]);
+
+    useLayoutEffect(
+        () => () => setOverlays(({ [id]: closed, ...others }) => others),
+        [id, setOverlays],
+    );
+
+    return null;
+};
+
+export default Overlay;

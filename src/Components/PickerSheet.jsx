@@ -1,0 +1,122 @@
+import { useMemo, useRef, useState } from "react";
+import { View } from "react-native";
+
+import { corner, row, space, TOUCH_SIZE } from "../Config/layout";
+import { createSearch } from "../Search";
+import AppText from "./AppText";
+import EmptyState from "./EmptyState";
+import Icon from "./Icon";
+import List from "./List";
+import SearchBox from "./SearchBox";
+import Sheet from "./Sheet";
+import { themedStyles } from "./theme";
+import Touchable from "./Touchable";
+import { useWords } from "./words";
+
+const MOST_WITHOUT_SEARCH = 6;
+
+const searchOver = options =>
+    createSearch(
+        options.map(option => ({
+            ...option,
+            code: option.code ?? "",
+            nameEn: option.title,
+            nameBn: "",
+        })),
+    );
+
+const Options = ({ options, value, onChoose }) => {
+    const styles = useStyles();
+    const { t } = useWords();
+    const list = useRef(null);
+    const [text, setText] = useState("");
+    const search = useMemo(() => searchOver(options), [options]);
+    const { products: found, approximate } = useMemo(
+        () => search(text),
+        [search, text],
+    );
+
+    const type = typed => {
+        setText(typed);
+        list.current.scrollToTop();
+    };
+
+    const renderOption = ({ item }) => (
+        <Touchable
+            role="radio"
+            aria-checked={item.id === value}
+            onPress={() => onChoose(item.id)}
+            style={[styles.option, item.id === value && styles.chosen]}
+        >
+            <View style={styles.words}>
+                <AppText variant="label">{item.title}</AppText>
+                {item.caption ? (
+                    <AppText variant="caption" tone="hint">
+                        {item.caption}
+                    </AppText>
+                ) : null}
+            </View>
+            {item.id === value && <Icon name="check" tone="primary" />}
+        </Touchable>
+    );
+
+    return (
+        <>
+            {options.length > MOST_WITHOUT_SEARCH && (
+                <SearchBox
+                    label={t("search.label")}
+                    value={text}
+                    onChangeText={type}
+                />
+            )}
+            <List
+                ref={list}
+                data={found}
+                renderItem={renderOption}
+                ItemSeparatorComponent={null}
+                ListHeaderComponent={
+                    <View style={styles.heading}>
+                        {approximate && found.length > 0 && (
+                            <AppText variant="tag" tone="warning">
+                                {t("search.closest")}
+                            </AppText>
+                        )}
+                    </View>
+                }
+                ListEmptyComponent={
+                    <EmptyState
+                        icon="magnify"
+                        title={t("search.none")}
+                        hint={t(text ? "search.noneHint" : "common.askOffice")}
+                    />
+                }
+            />
+        </>
+    );
+};
+
+const PickerSheet = ({ title, onClose, ...choice }) => (
+    <Sheet
+        title={title}
+        isShort={choice.options.length <= MOST_WITHOUT_SEARCH}
+        onClose={onClose}
+    >
+        <Options {...choice} />
+    </Sheet>
+);
+
+const useStyles = themedStyles(colours => ({
+    heading: { paddingVertical: space.xs, paddingHorizontal: space.smd },
+    option: {
+        ...row,
+        gap: space.sm,
+        minHeight: TOUCH_SIZE + space.xs,
+        paddingHorizontal: space.smd,
+        paddingVertical: space.sm,
+        borderRadius: corner.card,
+    },
+    chosen: { backgroundColor: colours.tints.primary },
+    words: { flex: 1 },
+}));
+
+export default PickerSheet;
