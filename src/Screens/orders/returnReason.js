@@ -1,0 +1,14 @@
+const MOST_REASONS = 3;
+
+/** Why the server sent an order back, in a few lines. */
+export const returnReason = (returned, { t, faultText, errorText }) => {
+    const reasons = [...new Set(returned.faults.map(faultText))];
+    if (reasons.length === 0) {
+        return errorText(returned);
+    }
+    const count = reasons.length - MOST_REASONS;
+    return [
+        ...reasons.slice(0, MOST_REASONS),
+        ...(count > 0 ? [t("form.moreFaults", { count })] : []),
+    ].join("\n");
+};

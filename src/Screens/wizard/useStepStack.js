@@ -1,0 +1,65 @@
+import { CommonActions } from "@react-navigation/native";
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { Keyboard } from "react-native";
+
+import { useChecks, useOrderFormContext } from "../order-form/orderFormContext";
+import { sectionOf } from "../order-form/sections";
+import { laterOf, stepsFor, stepsUpTo } from "./steps";
+
+/** Keeps the stack at the steps up to the current one, so that Back is always one step back. */
+export const useStepStack = ({ stack, dispatch, draft, keeper }) => {
+    const { checks, paymentActions, lineActions } = useOrderFormContext();
+    const hasLines = useChecks(state => state.order.lines.length > 0);
+    const step = stack.routes[stack.index].name;
+    const [reached, setReached] = useState(draft.wizard.reached);
+    if (laterOf(step, reached) !== reached) {
+        setReached(step);
+    }
+
+    const goTo = useCallback(
+        target => {
+            Keyboard.dismiss();
+            dispatch(state => {
+                const routes = stepsUpTo(target, hasLines).map(
+                    name =>
+                        state.routes.find(route => route.name === name) ?? {
+                            name,
+                        },
+                );
+                return CommonActions.reset({
+                    ...state,
+                    index: routes.length - 1,
+                    routes,
+                });
+            });
+        },
+        [dispatch, hasLines],
+    );
+
+    // The hardware button changes the step too, so this follows the stack and not `goTo`.
+    const lastStep = useRef(step);
+    useLayoutEffect(() => {
+        const left = lastStep.current;
+        lastStep.current = step;
+        if (left === step) {
+            return;
+        }
+        if (left === "payment") {
+            paymentActions.dropBlanks();
+        }
+        lineActions.forgetRemoval();
+        const { reveal, order } = checks.getState();
+        reveal(fault => sectionOf(fault) === left || step === "review");
+        if (step === "payment" && order.payments.length === 0) {
+            paymentActions.add();
+        }
+        keeper.keepPlace({ step, reached });
+    }, [step, reached, checks, paymentActions, lineActions, keeper]);
+
+    return {
+        step,
+        steps: useMemo(() => stepsFor(hasLines), [hasLines]),
+        reachedCount: stepsUpTo(reached, hasLines).length,
+        goTo,
+    };
+};
