@@ -3,13 +3,16 @@
 // right (parts of codes, sizes, Bangla encodings), and those that could be tuned to 99% were 20 or
 // more times slower.
 import { createCodeIndex } from "./codeIndex.js";
+import { createEveryTermMatcher } from "./everyTerm.js";
+import { matchMostTerms } from "./mostTerms.js";
 import { createNameIndex } from "./nameIndex.js";
-import { isUnmatched, withEveryTerm, withMostTerms } from "./ranking.js";
-import { loosen, readTerms, withGuesses } from "./terms.js";
+import { createTermReader, SHORT_WORD } from "./terms.js";
 import { bareCode, fold, isSize, SEPARATOR } from "./text.js";
 
 // Room for a code and both names. It bounds the work on pasted text, and the number of terms.
 const LONGEST_QUERY = 200;
+
+const isKnown = term => term.hits.length > 0;
 
 /**
  * Indexes `{code, nameEn, nameBn}` objects. `search(text, limit)` gives those very objects, the best
@@ -19,71 +22,65 @@ const LONGEST_QUERY = 200;
 export const createSearch = products => {
     const codes = createCodeIndex(products);
     const names = createNameIndex(products);
-    const index = { codes, names };
-
-    const rowsNamed = (typed, firstWord) => {
-        const isTyped = name =>
-            name?.length === typed.length &&
-            name.toLowerCase() === typed.toLowerCase();
-        return names
-            .findFirst(firstWord)
-            .whole.filter(
-                row =>
-                    isTyped(products[row].nameEn) ||
-                    isTyped(products[row].nameBn),
-            );
-    };
+    const { read, loosen, withGuesses } = createTermReader(names, codes);
+    const matchEveryTerm = createEveryTermMatcher(products);
 
     /** What the text matches as one piece ranks above what it matches word by word. */
     const leadingRows = (typed, folded, terms) => {
-        const { whole, start, end, middle } = codes.find(bareCode(folded));
+        const code = bareCode(folded);
+        const { word } = terms[0];
+        const { whole, start, end, middle } = codes.find(code);
         const exact = [
             ...codes.groupByLikeness(whole, typed),
-            rowsNamed(typed, terms[0].word),
+            names.rowsNamed(folded, word, terms[terms.length - 1].word),
         ];
-        // A lone word or number is a term already, whose hits put names before parts of codes.
+        // A lone word or number ranks by its own hits, which put names before parts of codes.
         const isLoneWord =
-            terms.length === 1 && terms[0].word === folded && !isSize(folded);
+            terms.length === 1 && bareCode(word) === code && !isSize(word);
         return isLoneWord ? exact : [...exact, start, end, middle];
     };
 
     const closest = terms => {
-        const loose = terms.map(term => loosen(term, index));
+        const loose = terms.map(loosen);
         const mended = loose.map(term =>
-            isUnmatched(term) ? withGuesses(term, index) : term,
+            isKnown(term) ? term : withGuesses(term),
         );
-        let found = withEveryTerm(products, mended);
-        if (found.length === 0 && !loose.some(isUnmatched)) {
+        let found = matchEveryTerm(mended);
+        if (found.length === 0 && loose.every(isKnown)) {
             // Each word exists, but a typo can make one real word of another.
-            found = withEveryTerm(
-                products,
-                loose.map(term => withGuesses(term, index)),
+            found = matchEveryTerm(
+                loose.map(term =>
+                    term.word.length > SHORT_WORD ? withGuesses(term) : term,
+                ),
             );
         }
-        return found.length > 0 ? found : withMostTerms(products, mended);
+        return found.length > 0 ? found : matchMostTerms(products, mended);
     };
 
-    return (text, limit = Infinity) => {
+    const searchAll = text => {
         const typed = text
             .trim()
             .slice(0, LONGEST_QUERY)
             .replaceAll(SEPARATOR, " ");
         const folded = fold(typed);
-        const terms = readTerms(folded, index);
-        const matches =
-            terms.length === 0
-                ? products
-                : withEveryTerm(
-                      products,
-                      terms,
-                      leadingRows(typed, folded, terms),
-                  );
-        const nearby =
-            terms.length > 0 && matches.length === 0 ? closest(terms) : [];
-        const approximate = nearby.length > 0;
-        return {
-            products: (approximate ? nearby : matches).slice(0, limit),
-            approximate,
-        };
+        const terms = read(folded);
+        if (terms.length === 0) {
+            return { products: products.slice(), approximate: false };
+        }
+        const matches = matchEveryTerm(
+            terms,
+            leadingRows(typed, folded, terms),
+        );
+        if (matches.length > 0) {
+            return { products: matches, approximate: false };
+        }
+        const nearby = closest(terms);
+        return { products: nearby, approximate: nearby.length > 0 };
+    };
+
+    return (text, limit = Infinity) => {
+        const result = searchAll(text);
+        result.products.length = Math.min(result.products.length, limit);
+        return result;
     };
 };

@@ -2,6 +2,9 @@ import { createSubstringIndex } from "./substringIndex.js";
 import { convertAll, fold, isSize, joinSizes, wordsOf } from "./text.js";
 import { createWordIndex } from "./wordIndex.js";
 
+// Folding changes a name's length by a joiner or an apostrophe here and there.
+const MOST_FOLDED_AWAY = 2;
+
 const append = (lists, key, value) => {
     const list = lists.get(key);
     if (list === undefined) {
@@ -58,16 +61,32 @@ const gatherChunks = products => {
 export const createNameIndex = products => {
     const { everyChunk, firstChunks } = gatherChunks(products);
     const { words, ...everyWord } = indexChunks(everyChunk);
+    const findFirst = indexChunks(firstChunks).find;
     const insideWords = createSubstringIndex(words);
 
     const wordsHolding = part => {
-        const { end, middle } = insideWords.find(part);
+        const { end, middle } = insideWords.findAnywhere(part);
         return end.concat(middle).map(index => words[index]);
+    };
+
+    /** The rows of which this is a whole name. Its first and last words narrow the look. */
+    const rowsNamed = (folded, firstWord, lastWord) => {
+        const byFirst = findFirst(firstWord).whole;
+        const byLast = everyWord.find(lastWord).whole;
+        const isSame = name =>
+            name &&
+            Math.abs(name.length - folded.length) <= MOST_FOLDED_AWAY &&
+            fold(name) === folded;
+        return (byFirst.length < byLast.length ? byFirst : byLast).filter(
+            row => isSame(products[row].nameEn) || isSame(products[row].nameBn),
+        );
     };
 
     return {
         ...everyWord,
-        findFirst: indexChunks(firstChunks).find,
+        findFirst,
+        hasPart: insideWords.has,
         wordsHolding,
+        rowsNamed,
     };
 };

@@ -2,28 +2,31 @@
 import { hasDigit, isSize } from "./text.js";
 
 const NUKTA = "\u09bc";
-// য়, ড় and ঢ় are two characters here, but one key to whoever types them.
-const LETTER = /.\u09bc?/g;
 const SHORTEST_STEM = 3;
 const MOST_JOINED_WORDS = 4;
+
+/** য়, ড় and ঢ় are two characters here, but one key to whoever types them. */
+const letterAt = (word, at) =>
+    word.slice(at, word[at + 1] === NUKTA ? at + 2 : at + 1);
 
 const withDottedForm = letter =>
     "যডঢ".includes(letter) ? [letter, letter + NUKTA] : letter;
 
 /** The words, and starts of words, that are one dropped, added, changed or swapped letter away. */
 export const oneTypoAway = (word, names) => {
-    const letters = word.match(LETTER);
     const guesses = [];
-    let head = "";
-    for (let at = 0; at < letters.length && names.hasStart(head); at++) {
-        const typed = letters[at];
-        const next = letters[at + 1] ?? "";
+    for (let head = ""; head !== word && names.hasStart(head);) {
+        const typed = letterAt(word, head.length);
         const tail = word.slice(head.length + typed.length);
+        const next = letterAt(tail, 0);
         guesses.push(
             head + tail,
             head + next + typed + tail.slice(next.length),
         );
-        for (const letter of names.lettersAfter(head).flatMap(withDottedForm)) {
+        // Trying every letter is the slow part, and in vain when no word has the rest.
+        for (const letter of names.hasPart(tail)
+            ? names.lettersAfter(head).flatMap(withDottedForm)
+            : []) {
             guesses.push(head + letter + tail, head + letter + typed + tail);
         }
         head += typed;
@@ -65,8 +68,9 @@ const splitInto = (text, names, mostWords) => {
     return null;
 };
 
-/** `washbasin` is `wash` and `basin`. One letter too many, as in `basins`, is rather a typo. */
+/** `washbasin` is `wash` and `basin`. But `basins` is rather a typo than `basin` and `s`. */
 export const splitJoinedWords = (word, names) => {
-    const mayBeJoined = !hasDigit(word) && !names.has(word.slice(0, -1));
-    return (mayBeJoined && splitInto(word, names, MOST_JOINED_WORDS)) || [word];
+    const isUnknown = !hasDigit(word) && !names.hasStart(word);
+    const parts = isUnknown && splitInto(word, names, MOST_JOINED_WORDS);
+    return parts && !oneTypoAway(word, names).some(names.has) ? parts : [word];
 };

@@ -1,8 +1,9 @@
 // One spelling for what can be written in several ways. Stored and typed text both pass through here.
+import { toLatinDigits } from "../../rules/typedNumbers.js";
 
 const ACCENTS_JOINERS_APOSTROPHES =
     /[\u0300-\u036f]|[\u00ad\u200b-\u200f\ufeff'`‘’ʼ]/g;
-const BANGLA_ZERO = 0x09e6;
+const NOT_PLAIN = /['`\u0080-\uffff]/;
 const UNIT = "cm|mm|inch|in|ft|সেমি|মিমি|ইঞ্চি|ফুট";
 const WHOLE_UNIT = new RegExp(`^(?:${UNIT})$`);
 // A sign at the very end counts too, since the size may be half typed.
@@ -23,13 +24,13 @@ export const convertAll = (texts, convert) =>
 
 /** Evens out case, accents, digits and encodings. Bangla vowel signs stay: বেসিন is not বসন. */
 export const fold = text =>
-    text
-        .toLowerCase()
-        .normalize("NFD")
-        .replace(ACCENTS_JOINERS_APOSTROPHES, "")
-        .normalize("NFC")
-        .replace(/ৎ/g, "ত্")
-        .replace(/[০-৯]/g, digit => digit.charCodeAt(0) - BANGLA_ZERO);
+    NOT_PLAIN.test(text)
+        ? toLatinDigits(text.toLowerCase())
+              .normalize("NFD")
+              .replace(ACCENTS_JOINERS_APOSTROPHES, "")
+              .normalize("NFC")
+              .replace(/ৎ/g, "ত্")
+        : text.toLowerCase();
 
 /** `30 × 60`, `30*60` and `30cm X 60` all become `30x60`. */
 export const joinSizes = text => text.replace(SIZE_SIGN, "$1x");

@@ -28,7 +28,8 @@ export const createWordIndex = rowListsByWord => {
         let low = 0;
         let high = words.length;
         while (low < high) {
-            const middle = Math.floor((low + high) / 2);
+            // eslint-disable-next-line no-bitwise -- without a JIT, calling Math.floor is slow
+            const middle = (low + high) >> 1;
             if (words[middle] < text) {
                 low = middle + 1;
             } else {
