@@ -1,5 +1,5 @@
 import pg from "pg";
-import { createPool } from "../db/pool.js";
+import { createPool, isDatabaseAway } from "../db/pool.js";
 import { readSettings } from "../settings.js";
 import { AdminError } from "./AdminError.js";
 
@@ -24,10 +24,19 @@ const connect = async pool => {
     }
 };
 
-const explain = ({ code, message, detail }) =>
-    [UNDEFINED_TABLE, UNDEFINED_COLUMN].includes(code)
-        ? `The database is not migrated (${message}). Run: npm run admin -- migrate`
-        : `The database refused, and nothing was changed: ${message}. ${detail ?? ""}`;
+const explain = error => {
+    const { code, message, detail } = error;
+    if ([UNDEFINED_TABLE, UNDEFINED_COLUMN].includes(code)) {
+        return `The database is not migrated (${message}). Run: npm run admin -- migrate`;
+    }
+    if (isDatabaseAway(error)) {
+        return `The database became unavailable (${message || code}). Nothing is half done, so run the command again.`;
+    }
+    return (
+        error instanceof pg.DatabaseError &&
+        `The database refused, and nothing was changed: ${message}. ${detail ?? ""}`.trim()
+    );
+};
 
 /** Runs `work(pool)` on the database in DATABASE_URL. */
 export const withDatabase = async work => {
@@ -36,9 +45,8 @@ export const withDatabase = async work => {
         await connect(pool);
         return await work(pool);
     } catch (error) {
-        throw error instanceof pg.DatabaseError
-            ? new AdminError(explain(error).trim())
-            : error;
+        const cause = !(error instanceof AdminError) && explain(error);
+        throw cause ? new AdminError(cause) : error;
     } finally {
         await pool.end();
     }

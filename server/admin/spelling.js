@@ -11,3 +11,6 @@ export const fold = text =>
     tidySpaces(toLatinDigits(text.normalize("NFKC")).replace(/\p{Cf}/gu, ""))
         .replace(/(?<!\d) | (?!\d)/g, "")
         .toLowerCase();
+
+/** Banks print one number as 107.120.0045529, 107-120-0045529 or 1071200045529. */
+export const foldAccountNumber = text => fold(text).replace(/[-. ]/g, "");

@@ -23,10 +23,16 @@ const DAMAGED_TEXT = [
 
 const MONTH = "(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)";
 
+const SCIENTIFIC = [
+    /^\d([.,]\d+E[+-]?|E\+)\d+$/i,
+    `is in scientific notation, in which a spreadsheet drops digits. ${RETYPE_AS_TEXT}`,
+];
+
 const DAMAGED_CODES = [
+    SCIENTIFIC,
     [
-        /^\d([.,]\d+E[+-]?|E\+)\d+$/i,
-        `is in scientific notation, so the spreadsheet has lost its digits. ${RETYPE_AS_TEXT}`,
+        /^\d+\.00?$/,
+        `looks like a code that the spreadsheet took for a number. ${RETYPE_AS_TEXT}`,
     ],
     [
         // Excel saves DEC-01 as 01-Dec, and MAR-60 as Mar-60.
@@ -45,25 +51,39 @@ export const readText = text =>
         ? { problem: `is longer than ${LIMITS.textLength} characters` }
         : (findDamage(DAMAGED_TEXT, text) ?? { value: text });
 
+// Exports write ="0017" or '0017 to tell Excel that it is text.
+const MARKED_AS_TEXT = /^="(.*)"$|^'/;
+
 export const readCode = text => {
-    // Exports write ="0017" or '0017 so that Excel keeps the zeros.
     const code = toLatinDigits(text)
         .replace(/\p{Cf}/gu, "")
-        .replace(/^="(.*)"$|^'/, "$1")
         .trim();
-    return findDamage(DAMAGED_CODES, code) ?? readText(code);
+    return (
+        findDamage(DAMAGED_CODES, code) ??
+        readText(code.replace(MARKED_AS_TEXT, "$1"))
+    );
 };
 
-/** No bank's number starts with two zeros, so a spreadsheet drops one at most. */
+export const readAccountNumber = text => {
+    const code = readCode(text);
+    return code.problem || /^(?=.*\d)[^,]*$/.test(code.value)
+        ? code
+        : {
+              problem:
+                  "is not an account number, which has digits and no comma",
+          };
+};
+
+/** None starts with two zeros, so a spreadsheet drops one at most. */
 export const readRoutingNumber = text => {
     const code = readCode(text);
     if (code.problem) {
         return code;
     }
-    const digits = code.value.replace(/\.0+$|[ -]/g, "");
+    const digits = code.value.replace(/[- ]/g, "");
     return /^([1-9]|\d\d)\d{7}$/.test(digits)
         ? { value: digits.padStart(9, "0") }
-        : { problem: "is not a routing number, which has 9 digits" };
+        : { problem: "is not a routing number, which is 9 digits" };
 };
 
 const describeNumberFault = ({ code, max }) =>
@@ -78,7 +98,14 @@ const describeNumberFault = ({ code, max }) =>
 
 const numberReader = parse => text => {
     const { value, fault } = parse(text);
-    return fault ? { problem: describeNumberFault(fault) } : { value };
+    if (!fault) {
+        return { value };
+    }
+    return (
+        findDamage([SCIENTIFIC], text) ?? {
+            problem: describeNumberFault(fault),
+        }
+    );
 };
 
 export const readAmount = numberReader(parseAmount);

@@ -18,8 +18,7 @@ const columnHeaded = (heading, kind) => {
  * The header is the row that names the most columns, under whichever delimiter.
  * Counting delimiters instead would be misled by a title, or by 1,250.50.
  */
-export const findHeader = (text, kind) => {
-    const declared = /^"?sep=([,;|\t])/i.exec(text)?.[1];
+export const findHeader = (text, kind, declared) => {
     const candidates = (declared ? [declared] : DELIMITERS).flatMap(delimiter =>
         Papa.parse(text.slice(0, CHARACTERS_SEARCHED), {
             delimiter,
@@ -49,28 +48,58 @@ export const findHeader = (text, kind) => {
 export const unknownHeadings = ({ headings, columns }) =>
     headings.filter((heading, at) => heading && !columns[at]);
 
-export const findHeaderProblems = (header, kind) => {
-    const { row, headings, columns } = header;
-    const isAbsent = column => !columns.includes(column);
-    // Few files have `active`, so its absence is no sign of a misspelling.
-    const absent = kind.columns.filter(
-        column => isAbsent(column) && column.name !== "active",
+// Such as "Stok", "Price", "Routing number" or "Is active".
+const resembles = (heading, column) => {
+    const [folded, name] = [heading, column.name].map(foldHeading);
+    return (
+        folded.startsWith(name.slice(0, 3)) ||
+        folded.endsWith(name.slice(-4)) ||
+        folded.includes(name)
     );
-    const problems = [];
-    headings.forEach((heading, at) => {
-        if (columns[at] && columns.indexOf(columns[at]) < at) {
-            const message = `${quote(heading)} is in the header twice. Delete one of the two columns`;
-            problems.push({ row, at, message });
-        } else if (heading && !columns[at] && absent.length > 0) {
-            const message = `${quote(heading)} is unknown, and may stand for a column that the file lacks (${namesOf(absent)}). Rename or delete it`;
-            problems.push({ row, at, message });
-        }
-    });
-    if (kind.keys.every(key => key.some(isAbsent))) {
-        const message = `the header needs ${describeKeys(kind)}, to match rows by`;
-        problems.push({ row, message });
+};
+
+/** The absent columns that an unknown heading may have been meant for. */
+const findMeanings = (heading, { known }, kind) => {
+    const absent = kind.columns.filter(column => !known.includes(column));
+    const alike = absent.filter(column => resembles(heading, column));
+    // A file with only a key has no purpose unless the heading is one of ours.
+    const hasOnlyKey = known.every(column => kind.keys[0].includes(column));
+    const isPointless = hasOnlyKey && absent.some(one => one.isRequired);
+    return alike.length === 0 && isPointless ? absent : alike;
+};
+
+const checkHeading = (at, header, kind) => {
+    const heading = header.headings[at];
+    const column = header.columns[at];
+    if (column) {
+        return (
+            header.columns.indexOf(column) < at &&
+            `${quote(heading)} is in the header twice. Delete one of the two columns`
+        );
     }
-    return problems;
+    const meanings = heading ? findMeanings(heading, header, kind) : [];
+    return (
+        meanings.length > 0 &&
+        `${quote(heading)} is unknown, and may stand for a column that the file lacks (${namesOf(meanings)}). Rename or delete it`
+    );
+};
+
+export const findHeaderProblems = (header, kind) => {
+    const { row, headings, known } = header;
+    const hasKey = kind.keys.some(key => key.every(one => known.includes(one)));
+    return [
+        {
+            row,
+            message:
+                !hasKey &&
+                `the header needs ${describeKeys(kind)}, to match rows by`,
+        },
+        ...headings.map((_, at) => ({
+            row,
+            at,
+            message: checkHeading(at, header, kind),
+        })),
+    ].filter(({ message }) => message);
 };
 
 /** As where two files were joined, or a report has a header on each page. */

@@ -2,11 +2,14 @@
 //   keys       the sets of columns that identify a row; the first that is filled counts
 // A column has:
 //   read       its reader, from cells.js
+//   fold       gives what two spellings of one key have in common
 //   initial    what a new row gets without it. With none, a new row needs the column
 //   ifBlank    a blank cell "keeps" the stored value or "empties" it; otherwise it is an error
 //   names      the kind whose row it names, or whose rows if it has a `joinTable`
 //   isLong     a cell may well hold separators and line breaks
+import { fold, foldAccountNumber } from "../spelling.js";
 import {
+    readAccountNumber,
     readAmount,
     readCode,
     readCount,
@@ -91,13 +94,19 @@ const TABLE = {
     },
     accounts: {
         keys: [["bank", "accountNo"]],
-        columns: { bank, accountNo: code, title: text, active },
+        columns: {
+            bank,
+            accountNo: { read: readAccountNumber, fold: foldAccountNumber },
+            title: text,
+            active,
+        },
     },
 };
 
 const toSnakeCase = name => name.replace(/-|(?=[A-Z])/g, "_").toLowerCase();
 
 const completeColumn = ([name, column]) => ({
+    fold,
     ...column,
     name,
     field: toSnakeCase(column.names ? `${name}Id` : name),

@@ -1,6 +1,5 @@
 // Pairs each record of a file with the stored row that it stands for, if any.
 import { quote } from "../AdminError.js";
-import { fold } from "../spelling.js";
 import { RETYPE_AS_TEXT } from "./cells.js";
 import { groupBy } from "./groupBy.js";
 import { namesOf } from "./kinds.js";
@@ -13,7 +12,7 @@ const identitiesOf = (values, kind) =>
         .filter(key => isFilled(key, values))
         .map(key =>
             key
-                .map(({ name, names }) =>
+                .map(({ name, names, fold }) =>
                     names ? values[name] : fold(values[name]),
                 )
                 .join("\n"),

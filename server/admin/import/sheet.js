@@ -10,6 +10,9 @@ import { findHeader, repeatsHeader } from "./header.js";
 
 export const FILE_LIMIT = `${LIMITS.importBytes / 2 ** 20} MB`;
 
+// Excel obeys this first line, and does not show it as a row.
+const SEPARATOR_LINE = /^"?sep=([,;|\t]).*\n/i;
+
 const BROKEN_QUOTE =
     'a quote opens this cell and does not end it, so the rest of the file cannot be read. Inside quotes, write a quote twice: "12"" tile"';
 
@@ -74,11 +77,12 @@ const splitRows = (text, header) => {
 
 /** Gives `{ header, rows, problems }`, without titles and empty rows. */
 export const readSheet = async (path, kind) => {
-    const text = decode(await readBytes(path)).replace(/\r\n?/g, "\n");
+    const whole = decode(await readBytes(path)).replace(/\r\n?/g, "\n");
+    const text = whole.replace(SEPARATOR_LINE, "");
     if (text.trim() === "") {
         throw new AdminError("The file is empty.");
     }
-    const header = findHeader(text, kind);
+    const header = findHeader(text, kind, SEPARATOR_LINE.exec(whole)?.[1]);
     return {
         header,
         ...splitRows(dropSpacesBeforeQuotes(text, header.delimiter), header),
