@@ -24,7 +24,7 @@ const addTerm = (tally, term) => {
 };
 
 /** The products of one row list after another, each once. `ranks` is 0 for rows in no list. */
-const listInTurn = (products, rowLists) => {
+const listInTurn = (products, rowLists, enough) => {
     const lists = rowLists.filter(rows => rows.length > 0);
     const ranks = new Uint8Array(products.length);
     for (let rank = lists.length; rank > 0; rank--) {
@@ -33,14 +33,16 @@ const listInTurn = (products, rowLists) => {
             ranks[rows[at]] = rank;
         }
     }
-    const found = new Array(
-        lists.reduce((most, rows) => most + rows.length, 0),
+    const most = Math.min(
+        enough,
+        lists.reduce((sum, rows) => sum + rows.length, 0),
     );
+    const found = new Array(most);
     let count = 0;
     for (let rank = 1; rank <= lists.length; rank++) {
         for (
             let row = ranks.indexOf(rank);
-            row >= 0;
+            row >= 0 && count < most;
             row = ranks.indexOf(rank, row + 1)
         ) {
             found[count++] = products[row];
@@ -51,8 +53,9 @@ const listInTurn = (products, rowLists) => {
 };
 
 /**
- * `match(terms, leading)` gives the products in `leading`, a list of row lists, and then those that
- * have every term, the cheapest first. Those that tie keep the catalogue's order.
+ * `match(terms, leading, enough)` gives the products in `leading`, a list of row lists, and then
+ * those that have every term, the cheapest first. Those that tie keep the catalogue's order. It may
+ * stop once it has `enough`.
  */
 export const createEveryTermMatcher = products => {
     const empty = emptyTally(products.length);
@@ -84,14 +87,16 @@ export const createEveryTermMatcher = products => {
         return byCost.filter(Boolean);
     };
 
-    return (terms, leading = []) => {
+    return (terms, leading = [], enough = Infinity) => {
         // A lone term's hits are in order already, with no costs to add up.
         const isLone = terms.length === 1;
         const rowLists = leading.concat(
             isLone ? terms[0].hits.map(({ rows }) => rows) : [],
         );
-        const { ranks, found } = listInTurn(products, rowLists);
-        return isLone || terms.some(({ hits }) => hits.length === 0)
+        const { ranks, found } = listInTurn(products, rowLists, enough);
+        return isLone ||
+            found.length >= enough ||
+            terms.some(({ hits }) => hits.length === 0)
             ? found
             : found.concat(...groupByCost(terms, ranks));
     };

@@ -57,7 +57,7 @@ export const createSearch = products => {
         return found.length > 0 ? found : matchMostTerms(products, mended);
     };
 
-    const searchAll = text => {
+    const findAtLeast = (enough, text) => {
         const typed = text
             .trim()
             .slice(0, LONGEST_QUERY)
@@ -70,6 +70,7 @@ export const createSearch = products => {
         const matches = matchEveryTerm(
             terms,
             leadingRows(typed, folded, terms),
+            enough,
         );
         if (matches.length > 0) {
             return { products: matches, approximate: false };
@@ -79,7 +80,7 @@ export const createSearch = products => {
     };
 
     return (text, limit = Infinity) => {
-        const result = searchAll(text);
+        const result = findAtLeast(Math.max(limit, 1), text);
         result.products.length = Math.min(result.products.length, limit);
         return result;
     };

@@ -57,14 +57,16 @@ export const createTermReader = (names, codes) => {
     );
 
     const read = folded => {
-        const chunks = Array.from(new Set(joinSizes(folded).split(/\s+/)));
+        const typedChunks = joinSizes(folded)
+            .split(/\s+/)
+            .filter(chunk => inNames(chunk).length > 0);
+        const chunks = Array.from(new Set(typedChunks));
         const nameTerms = chunks.flatMap(inNames);
         const seeksCodes =
-            chunks.length > 1 && !mayBeOneCode(nameTerms, folded);
-        const terms =
-            seeksCodes || nameTerms.length === 1
-                ? chunks.flatMap(inNamesOrCodes)
-                : nameTerms;
+            typedChunks.length > 1
+                ? !mayBeOneCode(nameTerms, folded)
+                : nameTerms.length === 1;
+        const terms = seeksCodes ? chunks.flatMap(inNamesOrCodes) : nameTerms;
         // Names give a size's unit in many ways or not at all, so it is not asked for.
         return terms.filter(
             ({ word }, at) =>

@@ -103,3 +103,7 @@ test("one letter finds the codes that it starts, or else those that hold it", ()
     finds("w", ["WB-2"]);
     finds("b", ["WB-2"]);
 });
+
+test("an absent code with repeated parts does not find codes with one of them", () => {
+    searchOver(["12.12.13"]).suggests("12 12 12", ["12.12.13"]);
+});
