@@ -52,9 +52,11 @@ const Chips = ({ label, options, value, onChange, scrolls = false }) => {
     );
 };
 
+const GAP = 6;
+
 const useStyles = themedStyles(colours => ({
-    wrapping: { ...row, flexWrap: "wrap", columnGap: space.sm },
-    scrolling: { gap: space.sm, paddingHorizontal: space.md },
+    wrapping: { ...row, flexWrap: "wrap", columnGap: GAP },
+    scrolling: { gap: GAP, paddingHorizontal: space.md },
     target: {
         justifyContent: "center",
         minHeight: TOUCH_SIZE,
@@ -64,7 +66,7 @@ const useStyles = themedStyles(colours => ({
         ...centred,
         minWidth: TOUCH_SIZE,
         minHeight: 36,
-        paddingHorizontal: space.smd,
+        paddingHorizontal: 10,
         paddingVertical: space.xs,
         borderRadius: corner.sheet,
         borderWidth: 1,

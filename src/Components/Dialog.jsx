@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { corner, space } from "../Config/layout";
+import { cardSurface, corner, space } from "../Config/layout";
 import AppText from "./AppText";
 import Button from "./Button";
 import FormScroll from "./FormScroll";
@@ -52,11 +52,11 @@ const useStyles = themedStyles(colours => ({
         alignItems: "center",
     },
     dialog: {
+        ...cardSurface(colours),
         flexShrink: 1,
         width: "100%",
         maxWidth: 380,
         borderRadius: corner.panel,
-        backgroundColor: colours.card,
     },
     body: { flexGrow: 0 },
     content: { gap: space.sm, paddingBottom: 0 },

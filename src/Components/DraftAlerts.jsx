@@ -3,6 +3,7 @@ import { useStore } from "zustand";
 
 import { isReturned } from "../Config/statuses";
 import Notice from "./Notice";
+import { openFromHome } from "./openFromHome";
 import { useDrafts, useServices } from "./services";
 import { useWords } from "./words";
 
@@ -32,12 +33,8 @@ const DraftAlerts = ({ shownDraftId, isCramped }) => {
                 draft => isReturned(draft) && draft.id !== shownDraftId,
             ).length,
     );
-    // A reset closes an open wizard, so that no draft is ever open twice.
-    const openUnsent = () =>
-        navigation.reset({
-            index: 1,
-            routes: [{ name: "Home" }, { name: "Unsent" }],
-        });
+    // This closes an open wizard, so that no draft is ever open twice.
+    const openUnsent = () => openFromHome(navigation, { name: "Unsent" });
 
     return (
         <>

@@ -5,17 +5,27 @@ import { space } from "../Config/layout";
 import AppText from "./AppText";
 import { FormScrollContext } from "./FormScroll";
 
-/** A control with its label and error. While `isActive`, it is kept in sight. */
+/**
+ * A control with its label and error. It comes into sight when `isSought` turns
+ * true, and is kept there while `isActive`.
+ */
 const Field = ({
     label,
     isRequired = false,
     isActive = false,
+    isSought = false,
     error,
     footnote,
     children,
 }) => {
     const box = useRef(null);
     const scroll = useContext(FormScrollContext);
+
+    useEffect(() => {
+        if (isSought) {
+            scroll.bringIntoSight(box.current);
+        }
+    }, [isSought, scroll]);
 
     useEffect(() => {
         if (isActive) {

@@ -2,6 +2,7 @@ import { useContext, useId, useLayoutEffect } from "react";
 import Modal from "react-native-modal";
 
 import { SetOverlaysContext } from "./OverlayHost";
+import { useTheme } from "./theme";
 
 const APPEAR = { from: { opacity: 0.8 }, to: { opacity: 1 } };
 const APPEAR_MS = 100;
@@ -13,6 +14,7 @@ const APPEAR_MS = 100;
  */
 const Overlay = ({ onClose, style, children }) => {
     const id = useId();
+    const { isDark } = useTheme();
     const setOverlays = useContext(SetOverlaysContext);
 
     useLayoutEffect(() => {
@@ -23,7 +25,7 @@ const Overlay = ({ onClose, style, children }) => {
                 useNativeDriver
                 animationIn={APPEAR}
                 animationInTiming={APPEAR_MS}
-                backdropOpacity={0.55}
+                backdropOpacity={isDark ? 0.8 : 0.55}
                 backdropTransitionInTiming={APPEAR_MS}
                 onBackdropPress={onClose}
                 onBackButtonPress={onClose}
@@ -33,7 +35,7 @@ const Overlay = ({ onClose, style, children }) => {
             </Modal>
         );
         setOverlays(overlays => ({ ...overlays, [id]: modal }));
-    }, [id, setOverlays, onClose, style, children]);
+    }, [id, setOverlays, isDark, onClose, style, children]);
 
     useLayoutEffect(
         () => () => setOverlays(({ [id]: closed, ...others }) => others),

@@ -2,7 +2,7 @@ import Field from "./Field";
 import Picker from "./Picker";
 
 const PickerField = ({ label, error, isSought, onBlur, ...props }) => (
-    <Field label={label} isRequired isActive={isSought} error={error}>
+    <Field label={label} isRequired isSought={isSought} error={error}>
         <Picker label={label} isFaulty={Boolean(error)} {...props} />
     </Field>
 );

@@ -5,7 +5,10 @@ import { corner, row, space } from "../Config/layout";
 import Field from "./Field";
 import Icon from "./Icon";
 import TextBox from "./TextBox";
-import { themedStyles } from "./theme";
+import { themedStyles, useTheme } from "./theme";
+
+// Larger text needs both taller lines and more of them.
+const multilineHeight = textScale => 80 * textScale ** 2;
 
 /**
  * It takes the focus when `isSought` turns true. A pill shows its label inside.
@@ -27,6 +30,7 @@ const TextField = ({
     ...props
 }) => {
     const styles = useStyles();
+    const { textScale } = useTheme();
     const box = useRef(null);
     const [isFocused, setIsFocused] = useState(false);
 
@@ -42,7 +46,7 @@ const TextField = ({
         <Field
             label={!isPill && label}
             isRequired={isRequired}
-            isActive={isFocused || isSought}
+            isActive={isFocused}
             error={error}
             footnote={footnote}
         >
@@ -67,7 +71,12 @@ const TextField = ({
                             setIsFocused(false);
                             onBlur?.();
                         }}
-                        style={props.multiline && styles.multiline}
+                        style={
+                            props.multiline && [
+                                styles.multiline,
+                                { minHeight: multilineHeight(textScale) },
+                            ]
+                        }
                         {...props}
                     />
                     {trailing}
@@ -105,7 +114,6 @@ const useStyles = themedStyles(colours => ({
         boxShadow: `0 0 0 1px ${colours.danger}`,
     },
     multiline: {
-        minHeight: 88,
         paddingVertical: space.sm,
         textAlignVertical: "top",
     },

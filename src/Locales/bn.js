@@ -66,6 +66,7 @@ export default {
     },
     wizard: {
         step: "ধাপ {{number, digits}}/{{total, digits}}",
+        step_review: "মিলিয়ে দেখে জমা দিন",
         leave: "সংরক্ষণ করে বন্ধ করুন",
         paymentOnly: "শুধু পেমেন্ট",
         viewLines_one: "{{count, figure}}টি পণ্য দেখুন",
@@ -156,7 +157,7 @@ export default {
         cheque: "চেক",
         dd: "ডিডি",
         po: "পে-অর্ডার",
-        online: "অনলাইন ট্রান্সফার",
+        online: "অনলাইন",
         rtgs: "আরটিজিএস",
         bftn: "বিএফটিএন",
         npsb: "এনপিএসবি",
@@ -247,6 +248,7 @@ export default {
     confirmation: {
         title: "আপনার অর্ডার",
         placed: "অর্ডার জমা হয়েছে",
+        view: "অর্ডার দেখুন",
         placedHint: "আপনার জোনাল ইনচার্জ এটি যাচাই করবেন।",
         sending: "অর্ডার পাঠানো হচ্ছে…",
         sendingHint: "এটি ফোনে রাখা আছে, এখানে অপেক্ষা না করলেও চলবে।",

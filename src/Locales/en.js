@@ -63,6 +63,7 @@ export default {
     },
     wizard: {
         step: "Step {{number, digits}} of {{total, digits}}",
+        step_review: "Check it, then submit",
         leave: "Save and close",
         paymentOnly: "Payment only",
         viewLines_one: "View {{count, figure}} item",
@@ -140,7 +141,7 @@ export default {
         remove: "Remove",
         removeAsk: "Remove this payment?",
         amount: "Amount",
-        fillDue: "Pay due {{amount, taka}}",
+        fillDue: "Fill in {{amount, taka}} due",
         type: "Payment type",
         account: "Receiving account",
         bank: "Bank",
@@ -153,7 +154,7 @@ export default {
         cheque: "Cheque",
         dd: "DD",
         po: "PO",
-        online: "Online transfer",
+        online: "Online",
         rtgs: "RTGS",
         bftn: "BFTN",
         npsb: "NPSB",
@@ -246,6 +247,7 @@ export default {
     confirmation: {
         title: "Your order",
         placed: "Order placed",
+        view: "View order",
         placedHint: "Your Zonal Incharge will review it.",
         sending: "Sending your order…",
         sendingHint: "It is saved on this phone, so you need not wait here.",

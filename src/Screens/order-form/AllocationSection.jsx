@@ -9,8 +9,8 @@ import EmptyState from "../../Components/EmptyState";
 import FormScroll from "../../Components/FormScroll";
 import { useReference } from "../../Components/services";
 import { useWords } from "../../Components/words";
-import BalanceLine from "../summary/BalanceLine";
 import AmountField from "./AmountField";
+import BalanceLine from "./BalanceLine";
 import { useChecks, useFormValue } from "./orderFormContext";
 import { changeRow } from "./rows";
 
@@ -43,7 +43,7 @@ const AllocationSection = () => {
     }
     return (
         <>
-            <BalanceLine totals={totals} isStrip />
+            <BalanceLine />
             <FormScroll>
                 <Card icon="chart-pie" title={t("allocation.areas")}>
                     {hasSoleArea({ allocations }) ? (

@@ -1,10 +1,12 @@
+import { StyleSheet } from "react-native";
+
 import { parseAmount } from "../../../rules/typedNumbers";
 import AppText from "../../Components/AppText";
 import Button from "../../Components/Button";
 import Spread from "../../Components/Spread";
 import TextField from "../../Components/TextField";
+import { useFitsTwoColumns } from "../../Components/theme";
 import { useWords } from "../../Components/words";
-import { StyleSheet } from "react-native";
 import { TOUCH_SIZE } from "../../Config/layout";
 import { useFieldFault } from "./orderFormContext";
 
@@ -13,7 +15,8 @@ import { useFieldFault } from "./orderFormContext";
  * `fill` is `{ title, amount }`: an amount that one tap puts in.
  */
 const AmountField = ({ path, value, onChangeText, fill, ...props }) => {
-    const { taka } = useWords();
+    const { taka, digits } = useWords();
+    const isWide = useFitsTwoColumns();
     const amount = parseAmount(value).value;
     const offersFill = fill.amount > 0 && fill.amount !== amount;
     return (
@@ -26,15 +29,15 @@ const AmountField = ({ path, value, onChangeText, fill, ...props }) => {
             onChangeText={onChangeText}
             style={styles.amount}
             footnote={
-                <Spread style={styles.footnote}>
+                <Spread style={isWide ? styles.besideEcho : styles.underEcho}>
                     <AppText testID="amount-echo" variant="label" tone="hint">
-                        {amount ? taka(amount) : ""}
+                        {amount === undefined ? " " : taka(amount)}
                     </AppText>
                     {offersFill && (
                         <Button
                             look="tinted"
                             title={fill.title}
-                            onPress={() => onChangeText(String(fill.amount))}
+                            onPress={() => onChangeText(digits(fill.amount))}
                         />
                     )}
                 </Spread>
@@ -47,7 +50,12 @@ const AmountField = ({ path, value, onChangeText, fill, ...props }) => {
 const styles = StyleSheet.create({
     amount: { textAlign: "right" },
     // It keeps its height, so that nothing moves under a thumb.
-    footnote: { flexDirection: "row-reverse", minHeight: TOUCH_SIZE },
+    besideEcho: { flexDirection: "row-reverse", minHeight: TOUCH_SIZE },
+    underEcho: {
+        flexDirection: "column",
+        flexWrap: "nowrap",
+        alignItems: "flex-end",
+    },
 });
 
 export default AmountField;

@@ -22,7 +22,7 @@ const TransportField = () => {
         title: t(`transport.${value}`),
     }));
     return (
-        <Field label={label} isRequired isActive={isSought} error={error}>
+        <Field label={label} isRequired isSought={isSought} error={error}>
             <Chips
                 label={label}
                 options={options}

@@ -30,7 +30,7 @@ const derive = (values, context) => {
 
 /** What follows from the form's values, and which of its faults the user has been shown. */
 export const createChecks = (initialValues, initialContext) =>
-    createStore(set => ({
+    createStore((set, get) => ({
         ...derive(initialValues, initialContext),
         revealedPaths: [],
         soughtPath: null,
@@ -53,9 +53,13 @@ export const createChecks = (initialValues, initialContext) =>
                 revealedPaths: revealedPaths.filter(
                     path => !isConcealed({ path }),
                 ),
-                soughtPath: null,
             })),
 
-        /** Asks the field at this path to come into sight. */
-        seek: soughtPath => set({ soughtPath }),
+        /** Asks the field at this path to come into sight and show its fault. */
+        seek: path => {
+            get().reveal(fault => fault.path === path);
+            set({ soughtPath: path });
+        },
+
+        stopSeeking: () => set({ soughtPath: null }),
     }));

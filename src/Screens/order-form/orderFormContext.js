@@ -1,4 +1,4 @@
-import { createContext, useContext } from "react";
+import { createContext, useContext, useEffect } from "react";
 import { useController } from "react-hook-form";
 import { useStore } from "zustand";
 
@@ -23,8 +23,16 @@ export const useFormValue = name => {
 /** The props that tie a Field to the fault at `path`. */
 export const useFieldFault = path => {
     const { faultText } = useWords();
-    const reveal = useChecks(state => state.reveal);
+    const { reveal, stopSeeking } = useOrderFormContext().checks.getState();
     const isSought = useChecks(state => state.soughtPath === path);
+
+    // The field, being a child, has acted on it by now.
+    useEffect(() => {
+        if (isSought) {
+            stopSeeking();
+        }
+    }, [isSought, stopSeeking]);
+
     const error = useChecks(state =>
         faultText(
             state.faults.find(

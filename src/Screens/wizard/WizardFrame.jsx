@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 
+import { openFromHome } from "../../Components/openFromHome";
 import Screen from "../../Components/Screen";
 import { useHaptics } from "../../Components/services";
 import TitleBar from "../../Components/TitleBar";
@@ -33,7 +34,10 @@ const WizardFrame = ({ showsLinesFirst, children, ...props }) => {
         setIsSubmitting(true);
         try {
             await keeper.submit();
-            navigation.replace("Confirmation", { draftId: draft.id });
+            openFromHome(navigation, {
+                name: "Confirmation",
+                params: { draftId: draft.id },
+            });
         } catch {
             // Nothing was queued, and the screen's alert says that the phone could not save.
             playHaptic("error");
@@ -57,8 +61,9 @@ const WizardFrame = ({ showsLinesFirst, children, ...props }) => {
             <TitleBar
                 title={t(`sections.${step}`)}
                 caption={t("wizard.step", {
+                    context: step,
                     number: steps.indexOf(step) + 1,
-                    total: steps.length,
+                    total: steps.indexOf("review"),
                 })}
                 leaveIcon="close"
                 leaveLabel={t("wizard.leave")}

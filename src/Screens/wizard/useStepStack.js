@@ -56,9 +56,12 @@ export const useStepStack = ({ stack, dispatch, draft, keeper }) => {
         keeper.keepPlace({ step, reached });
     }, [step, reached, checks, paymentActions, lineActions, keeper]);
 
+    // Delivery leaves the bar only once the dealer has gone on without products.
+    const showsDelivery =
+        hasLines || laterOf(reached, "products") === "products";
     return {
         step,
-        steps: useMemo(() => stepsFor(hasLines), [hasLines]),
+        steps: useMemo(() => stepsFor(showsDelivery), [showsDelivery]),
         reachedCount: stepsUpTo(reached, hasLines).length,
         goTo,
     };

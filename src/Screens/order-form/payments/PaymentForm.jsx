@@ -26,7 +26,7 @@ import SlipField from "./SlipField";
 
 const TypeFields = memo(({ id, path, type, refNo }) => {
     const { t } = useWords();
-    const { paymentActions } = useOrderFormContext();
+    const { paymentActions, checks } = useOrderFormContext();
     const referenceFault = useFieldFault(`${path}.refNo`);
     const options = PAYMENT_TYPES.map(value => ({
         value,
@@ -35,8 +35,9 @@ const TypeFields = memo(({ id, path, type, refNo }) => {
 
     const chooseType = chosen => {
         paymentActions.change(id, { type: chosen });
-        // Say at once that this type needs a reference.
-        referenceFault.onBlur();
+        if (needsReference(chosen) && refNo === "") {
+            checks.getState().seek(`${path}.refNo`);
+        }
     };
 
     return (
@@ -138,7 +139,7 @@ const PaymentForm = ({ payment, at }) => {
                 />
                 <Button
                     look="tinted"
-                    icon="check"
+
                     title={t("common.done")}
                     onPress={finish}
                     style={styles.button}

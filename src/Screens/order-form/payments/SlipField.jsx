@@ -45,7 +45,7 @@ const SlipField = ({ id, path, ...slip }) => {
     return (
         <Field
             label={t("slip.label")}
-            isActive={isSought || problem !== null}
+            isSought={isSought || problem !== null}
             error={error}
         >
             {hasSlip(slip) && (

@@ -37,7 +37,6 @@ export const createPaymentActions = ({ form, checks, newId }, habits) => {
 
     /** Opens the payment at this position, or none, and closes the others. */
     const open = position => {
-        checks.getState().seek(null);
         checks.getState().reveal(isInPayment);
         replace(
             current().map((payment, at) => ({

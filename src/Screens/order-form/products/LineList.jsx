@@ -19,9 +19,9 @@ const LineList = ({ heading }) => {
 
     useEffect(() => {
         if (soughtPath?.startsWith("lines.")) {
-            const { order, seek } = checks.getState();
+            const { order, stopSeeking } = checks.getState();
             setOpenLine(order.lines[placeOf({ path: soughtPath }).at]);
-            seek(null);
+            stopSeeking();
         }
     }, [soughtPath, checks]);
 
