@@ -22,6 +22,9 @@ export const addCorrections = (corrections, body, faults) => {
     for (const { path, code, available, now } of faults) {
         const [part, at, field = part] = path.split(".");
         const row = at ? body[part]?.[at] : body;
+        if (!row) {
+            continue;
+        }
         if (code === "aboveStock") {
             put("stock", row.productId, available);
         } else if (code === "priceChanged") {

@@ -118,7 +118,9 @@ export const createReference = ({ device, user, client, canSend, onUser }) => {
             await load();
             const corrections = addCorrections(copy.corrections, body, faults);
             show({ ...copy, corrections });
-            await save();
+            if (hasData()) {
+                await save();
+            }
         },
 
         retry: () => store.getState().saveFailed && save(),

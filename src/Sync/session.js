@@ -32,10 +32,12 @@ export const createSession = ({ api, device, network }) => {
     };
 
     const end = async ({ hasExpired }) => {
-        // Orders that cannot be erased are still shown to nobody but their owner.
         const steps = [stored.clear(), current?.eraseHistory(), close()];
         store.setState({ phase: "signedOut", account: null, hasExpired });
-        await Promise.allSettled(steps);
+        const results = await Promise.allSettled(steps);
+        if (results.some(({ status }) => status === "rejected")) {
+            store.setState({ saveFailed: true });
+        }
     };
 
     const open = async (session, { isLatest, waitsForCatalogue }) => {

@@ -16,7 +16,7 @@ const copyOf = value => JSON.parse(JSON.stringify(value));
 export const createDrafts = ({ device, userId, onSubmit, onQueueChange }) => {
     const list = createDraftList(device, userId);
     const { store, all, find, showThenWrite, writeThenShow } = list;
-    const submitting = new Map();
+    const submitting = new Set();
     const sentIds = new Set();
 
     // Places are counted, not timed, since a phone's clock can be set back.
@@ -26,7 +26,8 @@ export const createDrafts = ({ device, userId, onSubmit, onQueueChange }) => {
             .sort((one, other) => one.queuePlace - other.queuePlace);
 
     const isEditable = id =>
-        find(id)?.status === "draft" && !submitting.has(id);
+        find(id)?.status === "draft" &&
+        ![...submitting].some(tap => tap.id === id);
 
     const save = async ({ id, createdAt, form, wizard }) => {
         if (list.isTaken(id) && !isEditable(id)) {
@@ -61,15 +62,11 @@ export const createDrafts = ({ device, userId, onSubmit, onQueueChange }) => {
         }
     };
 
-    // A second tap shares the outcome of the first.
+    // What is queued is what was reviewed, so edits are refused from this moment.
     const submit = id => {
-        if (!submitting.has(id)) {
-            submitting.set(
-                id,
-                enqueue(id).finally(() => submitting.delete(id)),
-            );
-        }
-        return submitting.get(id);
+        const tap = { id };
+        submitting.add(tap);
+        return enqueue(id).finally(() => submitting.delete(tap));
     };
 
     const changeUnlessLocked = async (id, change) => {

@@ -12,6 +12,7 @@ export const createActions = (world, ledger) => {
     const drafts = () => session().account?.drafts.getState();
     let userId = USER_IDS[0];
     let signingIn = null;
+    let price = 500;
     let count = 0;
     const newId = () => `id${++count}`;
 
@@ -42,15 +43,12 @@ export const createActions = (world, ledger) => {
 
     // The remarks tell each version of each order from every other.
     const save = (draft, form, n) => {
-        const { dealerPrice } = api.backOffice
-            .products()
-            .find(({ id }) => id === "scarce");
         const next = {
             ...form,
             lines: [
                 {
                     ...form.lines[0],
-                    unitPrice: dealerPrice,
+                    unitPrice: price,
                     requestedQty: 1 + (n % 7),
                 },
             ],
@@ -101,6 +99,8 @@ export const createActions = (world, ledger) => {
         return fitting?.length > 0 && action(choose(fitting, n), n);
     };
 
+    const setStock = stock => api.backOffice.updateProduct("scarce", { stock });
+
     const actions = {
         write: n => drafts() && write(n),
         order: n => drafts() && ask("submit")(write(n)),
@@ -131,16 +131,18 @@ export const createActions = (world, ledger) => {
             }
         },
 
-        deliverLate: pick => world.runEvent({ pick, isLate: true }),
+        // With stock back, a post that was given up on can pass where its retry didn't.
+        deliverLate: pick => {
+            setStock(1000);
+            world.runEvent({ pick, isLate: true });
+        },
         expireSessions: () => api.conditions.expireSessions(),
-        setStock: n =>
-            api.backOffice.updateProduct("scarce", {
-                stock: choose([0, 10, 1000, 1000], n),
-            }),
-        setPrice: n =>
-            api.backOffice.updateProduct("scarce", {
-                dealerPrice: choose([500, 550], n),
-            }),
+        setStock: n => setStock(choose([0, 10, 1000, 1000], n)),
+        sellOut: () => setStock(0),
+        setPrice: () => {
+            price = price === 500 ? 550 : 500;
+            api.backOffice.updateProduct("scarce", { dealerPrice: price });
+        },
         forgetUploads: () =>
             api.backOffice
                 .dump()

@@ -1,4 +1,4 @@
-// What the app promises a dealer, checked once the world has calmed down.
+// What the app promises a dealer.
 import assert from "node:assert/strict";
 
 /** The last act of these kinds that surely happened, and any that may have since. */
@@ -39,7 +39,7 @@ const checkPlaced = (order, { placed, draft, slipNameOf }) => {
     assert.ok(order.isOvertaken || !draft, "placed, and a draft as well");
 };
 
-const checkDraft = (order, { draft, slipFiles }) => {
+const checkDraft = (order, draft) => {
     assert.equal(draft.status, "draft", "left in the queue");
     assert.ok(!surelyWas(order, "remove"), "back after it was deleted");
     assert.ok(
@@ -60,12 +60,6 @@ const checkDraft = (order, { draft, slipFiles }) => {
             draft.returned.code,
             "orderIdTaken",
             "returned though the server holds it",
-        );
-    }
-    for (const { slipLocalPath: name } of draft.form.payments) {
-        assert.ok(
-            !name || order.hasLostSlip || slipFiles.includes(name),
-            "a draft's slip was deleted",
         );
     }
 };
@@ -96,8 +90,45 @@ const checkTurn = (order, others) => {
     }
 };
 
-/** Throws on a broken promise. Otherwise gives how each order ended. */
-export const checkPromises = ({ api, device }, ledger, drafts) => {
+// The disk is looked at after every event, and has seldom changed.
+const parsedByKey = new Map();
+const parseEntry = ([key, text]) => {
+    if (parsedByKey.get(key)?.text !== text) {
+        parsedByKey.set(key, { text, ...JSON.parse(text) });
+    }
+    return parsedByKey.get(key).value;
+};
+
+/** Holds at every moment: on screen, and in what a kill would leave on disk. */
+export const checkMoment = ({ device }, ledger, account) => {
+    const shown = account?.drafts.getState().drafts ?? [];
+    const stored = [...device.storage.entriesOf("drafts")].map(parseEntry);
+    const slipFiles = device.slipFiles.names();
+
+    for (const { id } of shown) {
+        assert.equal(
+            ledger.orders.get(id).userId,
+            account.userId,
+            "shown to someone else",
+        );
+    }
+    for (const { id, attempted, form } of [...shown, ...stored]) {
+        const { acceptedAt, isOvertaken, hasLostSlip } = ledger.orders.get(id);
+        assert.ok(
+            attempted || !acceptedAt || isOvertaken,
+            "editable though placed",
+        );
+        for (const { slipLocalPath: name } of form.payments) {
+            assert.ok(
+                !name || hasLostSlip || slipFiles.includes(name),
+                "a draft's slip was deleted",
+            );
+        }
+    }
+};
+
+/** Holds once all is calm. Gives how each order ended. */
+export const checkPromises = ({ api }, ledger, drafts) => {
     const { orders: onServer, slips } = api.backOffice.dump();
     const orders = [...ledger.orders.values()];
     const slipNameOf = url =>
@@ -110,7 +141,7 @@ export const checkPromises = ({ api, device }, ledger, drafts) => {
         const draft = drafts.find(({ id }) => id === order.id);
         assert.equal(doubles.length, 0, "placed twice");
         if (draft) {
-            checkDraft(order, { draft, slipFiles: device.slipFiles.names() });
+            checkDraft(order, draft);
         }
         if (placed) {
             checkPlaced(order, { placed, draft, slipNameOf });

@@ -1,6 +1,6 @@
 // The real services, in a world where nothing happens until the script says so.
-// Each write, draft read and request takes two events, one where it takes effect
-// and one where the app hears of it, and any other event can come between them.
+// Each write, draft read and request waits as an event, and the script picks their
+// order. A slow one takes effect in one event, and the app hears of it in another.
 import { setImmediate } from "node:timers/promises";
 import { createMemoryDevice } from "../../../dev/device/memoryDevice.js";
 import { createMemoryApi } from "../../../dev/memoryApi/index.js";
@@ -45,16 +45,19 @@ export const createWorld = ledger => {
                     isLate: true,
                     run: () => perform().catch(() => {}),
                 });
-            const run = fate => {
+            const run = ({ fate, pace }) => {
                 const heard =
                     fates[fate]?.({ perform, performLater }) ?? perform();
+                const tell = () => owner === life && resolve(heard);
                 heard.catch(() => {});
-                if (owner === life) {
-                    events.push({ owner, run: () => resolve(heard) });
+                if (pace === "slow") {
+                    events.push({ run: tell });
+                } else {
+                    tell();
                 }
             };
             if (owner === life) {
-                events.push({ owner, run, isOnWire: fates === NETWORK_FATES });
+                events.push({ run, isOnWire: fates === NETWORK_FATES });
             }
         });
 
@@ -109,14 +112,14 @@ export const createWorld = ledger => {
         });
 
     /** Runs one of the waiting events. Resolves to false if there is none. */
-    const runEvent = async ({ pick = 0, fate, isLate = false } = {}) => {
+    const runEvent = async ({ pick = 0, isLate = false, ...how } = {}) => {
         await setImmediate();
         const waiting = events.filter(
             event => Boolean(event.isLate) === isLate,
         );
         const event = waiting[pick % waiting.length];
         events = events.filter(other => other !== event);
-        event?.run(fate);
+        event?.run(how);
         return Boolean(event);
     };
 

@@ -13,6 +13,12 @@ export const credentialsOf = userId => ({
     password: PASSWORD,
 });
 
+// Its clock moves with each request, so no two orders share an instant.
+const createSmallApi = () => {
+    let time = Date.parse("2027-01-07T04:00:00Z");
+    return createMemoryApi(createSmallCompany(), { now: () => ++time });
+};
+
 /** Lets all work finish that waits on neither a timer nor a held call. */
 export const settle = async () => {
     for (let turn = 0; turn < 20; turn += 1) {
@@ -23,7 +29,7 @@ export const settle = async () => {
 /** The real services on an in-memory device, stopped when the test `t` ends. */
 export const openPhone = async (t, options = {}) => {
     const {
-        api = createMemoryApi(createSmallCompany()),
+        api = createSmallApi(),
         device = createMemoryDevice(),
         userId = "rahim",
     } = options;
