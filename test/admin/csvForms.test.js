@@ -231,9 +231,14 @@ describe("reading CSV", () => {
     it("codes as numbers: routing number 10010048 is 010010048", async () => {
         await server.sql("DELETE FROM branches");
         const header = "bank,name,routingNo";
-        await importCsv("branches", [header, "River Bank,Bazar,10010048"]);
-        assert.deepEqual(await select("routing_no FROM branches"), [
+        await importCsv("branches", [
+            header,
+            "River Bank,Bazar,10010048",
+            "River Bank,Ghat,10010064.0",
+        ]);
+        assert.deepEqual(await select("routing_no FROM branches ORDER BY 1"), [
             ["010010048"],
+            ["010010064"],
         ]);
         await assertRefused(
             "branches",

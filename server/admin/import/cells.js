@@ -76,7 +76,7 @@ export const readAccountNumber = text => {
 
 /** None starts with two zeros, so a spreadsheet drops one at most. */
 export const readRoutingNumber = text => {
-    const code = readCode(text);
+    const code = readCode(text.replace(/\.00?$/, ""));
     if (code.problem) {
         return code;
     }

@@ -2,7 +2,7 @@
 import { quote } from "../AdminError.js";
 import { RETYPE_AS_TEXT } from "./cells.js";
 import { groupBy } from "./groupBy.js";
-import { namesOf } from "./kinds.js";
+import { describeKeys, namesOf } from "./kinds.js";
 
 const isFilled = (key, values) => key.every(({ name }) => values[name]);
 
@@ -58,7 +58,7 @@ const pairRecords = (records, storedRows, kind, report) => {
         } else if (firstRow) {
             report(
                 pair,
-                `repeats row ${firstRow}: the same ${namesOf(key, " and ")}, whatever the case or spacing`,
+                `repeats row ${firstRow}. Rows are matched by ${describeKeys(kind)}, whatever the case or spacing`,
             );
         } else {
             firstRows.set(identity, row).set(stored ?? identity, row);
