@@ -21,10 +21,11 @@ const openPools = (app, databaseUrl) => {
             idle_in_transaction_session_timeout: 30 * SECOND,
         });
     app.decorate("pool", open(10));
-    // Checking a password is slow, so a flood of sign-ins queues apart from orders.
-    app.decorate("passwordPool", open(2));
+    // Checking a password and storing a slip each take some 20 MB and many
+    // milliseconds. They go two at a time, and queue apart from orders.
+    app.decorate("heavyPool", open(2));
     app.addHook("onClose", () =>
-        Promise.all([app.pool.end(), app.passwordPool.end()]),
+        Promise.all([app.pool.end(), app.heavyPool.end()]),
     );
 };
 
@@ -82,6 +83,10 @@ export const buildServer = async ({ databaseUrl, logger, now = Date.now }) => {
     await app.register(compress, {
         encodings: ["gzip"],
         globalDecompression: false,
+        // Half the time of the default level, for 6% more bytes.
+        zlibOptions: { level: 4 },
+        // Up to here, setting up a stream costs more than compressing does.
+        syncThreshold: 32 * 1024,
     });
 
     app.get("/health", { logLevel: "warn" }, async () => {

@@ -15,7 +15,7 @@ const hashOf = section => {
     return hash.toString(36);
 };
 
-const byName = rows => sortedBy(rows, row => row.name);
+const byName = rows => sortedBy(rows, row => row.name.toLowerCase());
 
 const sectionsFor = (tables, user) => {
     const dealers = tables.dealers.filter(({ id, zoneId }) =>
@@ -36,7 +36,9 @@ const sectionsFor = (tables, user) => {
         ),
         banks: byName(tables.banks),
         branches: byName(tables.branches),
-        accounts: sortedBy(tables.accounts, account => account.title),
+        accounts: sortedBy(tables.accounts, account =>
+            account.title.toLowerCase(),
+        ),
         creditAreas: byName(tables.creditAreas),
     };
 };

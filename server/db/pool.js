@@ -22,7 +22,8 @@ export const createPool = (databaseUrl, options) => {
 
 // SQLSTATE classes 08, 53 and 57 are a failed connection, a lack of resources and
 // a shutdown. The driver's own errors about connections carry no code.
-export const isDatabaseAway = ({ code, message }) =>
-    code
-        ? /^(08|53|57|E[A-Z]{4,}$|EAI_)/.test(code)
-        : /connect|timeout/i.test(message);
+export const isDatabaseAway = ({ code, syscall, message }) =>
+    ["connect", "getaddrinfo"].includes(syscall) ||
+    (code
+        ? /^(08|53|57|ECONN|EPIPE|ETIMEDOUT)/.test(code)
+        : /connect|timeout/i.test(message));

@@ -2,6 +2,10 @@ import { jsonListOf, statement } from "../db/statement.js";
 import { PRODUCT_FIELDS, SELECT_SECTION } from "../reference/sections.js";
 import { slipIdOf, slipUrlOf } from "../slips/urls.js";
 
+// Shown the list itself, PostgreSQL plans afresh for each order, which takes longer
+// than the query does.
+const idIn = list => `id = ANY (ARRAY(SELECT unnest(${list})))`;
+
 // FOR KEY SHARE keeps a row from being deleted between its check and the write.
 const held = (section, where) =>
     `${jsonListOf(`${SELECT_SECTION[section]} WHERE ${where} FOR KEY SHARE`)} AS "${section}"`;
@@ -11,13 +15,13 @@ const held = (section, where) =>
 const selectNamedRows = statement(`SELECT
     ${held("dealers", "id = $1")},
     ${held("locations", "id = $2")},
-    ${held("accounts", "id = ANY ($3)")},
-    ${held("banks", "id = ANY ($4)")},
-    ${held("branches", "id = ANY ($5)")},
-    ${held("creditAreas", "id = ANY ($6)")},
-    ARRAY(SELECT id FROM slips WHERE id = ANY ($7) AND uploaded_by = $8) AS "slipIds",
+    ${held("accounts", idIn("$3::text[]"))},
+    ${held("banks", idIn("$4::text[]"))},
+    ${held("branches", idIn("$5::text[]"))},
+    ${held("creditAreas", idIn("$6::text[]"))},
+    ARRAY(SELECT id FROM slips WHERE ${idIn("$7::uuid[]")} AND uploaded_by = $8) AS "slipIds",
     ${jsonListOf(`SELECT ${PRODUCT_FIELDS}, stock, reserved FROM products
-        WHERE id = ANY ($9) ORDER BY id FOR NO KEY UPDATE`)} AS products`);
+        WHERE ${idIn("$9::text[]")} ORDER BY id FOR NO KEY UPDATE`)} AS products`);
 
 const pluck = (rows, field) => rows.map(row => row[field]);
 

@@ -17,12 +17,15 @@ const SECTIONS = Object.entries({
     stock: {
         json: "coalesce(json_object_agg(id, remaining ORDER BY id), '{}')",
     },
-    dealers: { json: listBy("name"), where: "id IN (TABLE visible)" },
-    locations: { json: listBy("name"), where: "dealer_id IN (TABLE visible)" },
-    banks: { json: listBy("name") },
-    branches: { json: listBy("name") },
-    accounts: { json: listBy("title") },
-    creditAreas: { json: listBy("name") },
+    dealers: { json: listBy("lower(name)"), where: "id IN (TABLE visible)" },
+    locations: {
+        json: listBy("lower(name)"),
+        where: "dealer_id IN (TABLE visible)",
+    },
+    banks: { json: listBy("lower(name)") },
+    branches: { json: listBy("lower(name)") },
+    accounts: { json: listBy("lower(title)") },
+    creditAreas: { json: listBy("lower(name)") },
 }).map(([name, { json, where = "true" }]) => {
     const rows = `(${SELECT_SECTION[name]} WHERE ${where}) r`;
     return {

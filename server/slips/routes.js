@@ -5,21 +5,23 @@ import { malformed, tooLarge } from "../http/errors.js";
 import { idParams } from "../http/shapes.js";
 import { openSlip, storeSlip } from "./store.js";
 
-const readUpload = async request => {
-    let bytes;
-    try {
-        for await (const file of request.files()) {
-            bytes = await file.toBuffer();
-        }
-    } catch (error) {
-        throw error.code === "FST_REQ_FILE_TOO_LARGE"
-            ? tooLarge("file", LIMITS.slipBytes)
-            : malformed("file", "multipart/form-data with one file");
+const refuseUpload = error => {
+    // A full disk is our fault, and the phone should send the slip again.
+    if (error.syscall) {
+        throw error;
     }
-    if (!bytes) {
+    throw error.code === "FST_REQ_FILE_TOO_LARGE"
+        ? tooLarge("file", LIMITS.slipBytes)
+        : malformed("file", "multipart/form-data with one file");
+};
+
+/** Gives the path of a temporary file, so that slow uploads hold no memory. */
+const receiveUpload = async request => {
+    const { files } = await request.saveRequestFiles().catch(refuseUpload);
+    if (files.length === 0) {
         throw refusal("badRequest", [{ path: "file", code: "required" }]);
     }
-    return bytes;
+    return files[0].filepath;
 };
 
 export const slipRoutes = async app => {
@@ -32,9 +34,9 @@ export const slipRoutes = async app => {
     });
 
     app.post("/slips", async (request, reply) => {
-        const bytes = await readUpload(request);
+        const path = await receiveUpload(request);
         reply.code(201);
-        return storeSlip(app.pool, request.user, bytes);
+        return storeSlip(app.heavyPool, request.user, path);
     });
 
     app.get(

@@ -1,7 +1,9 @@
+import { readFile } from "node:fs/promises";
 import { Readable } from "node:stream";
 import { canSeeOrder } from "../../rules/access.js";
 import { refusal } from "../../rules/refusal.js";
 import { statement } from "../db/statement.js";
+import { inTransaction } from "../db/transaction.js";
 import { imageTypeOf } from "./imageType.js";
 import { slipUrlOf } from "./urls.js";
 
@@ -30,14 +32,17 @@ async function* readPieces(pool, id, size) {
     }
 }
 
-export const storeSlip = async (pool, user, bytes) => {
-    const type = imageTypeOf(bytes);
-    if (!type) {
-        throw refusal("invalid", [{ path: "file", code: "notAnImage" }]);
-    }
-    const [{ id }] = await insertSlip(pool, user.id, type, bytes);
-    return { url: slipUrlOf(id) };
-};
+export const storeSlip = (pool, user, path) =>
+    inTransaction(pool, async client => {
+        // Read once it has a connection, so the pool's size bounds the memory.
+        const bytes = await readFile(path);
+        const type = imageTypeOf(bytes);
+        if (!type) {
+            throw refusal("invalid", [{ path: "file", code: "notAnImage" }]);
+        }
+        const [{ id }] = await insertSlip(client, user.id, type, bytes);
+        return { url: slipUrlOf(id) };
+    });
 
 /** A slip is for its uploader, and for whoever may see an order that holds it. */
 export const openSlip = async (pool, user, id) => {

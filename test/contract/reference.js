@@ -23,6 +23,15 @@ export const referenceCases = world => {
         });
     });
 
+    it("sorts names whatever their case", async () => {
+        await world.update("banks", "riverBank", "name", "HSBC");
+        const { banks } = await world.rahim.getReference();
+        assert.deepEqual(
+            banks.map(({ name }) => name),
+            ["Hill Bank", "HSBC"],
+        );
+    });
+
     it("gives a ZI the dealers and locations of the zone", async () => {
         const north = await world.northZi.getReference();
         const south = await world.southZi.getReference();

@@ -1,7 +1,11 @@
 import assert from "node:assert/strict";
+import { mkdtemp, readdir, rmdir } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { after, before, describe, it } from "node:test";
 import { createTestDatabase } from "../support/database.js";
 import { startDatabaseProxy } from "../support/databaseProxy.js";
+import { slipForm } from "../support/images.js";
 import { begin, until, untilBlocked } from "../support/locks.js";
 import { orderBody } from "../support/orderBodies.js";
 import { callerOf, outcomeOf, rawJson } from "../support/server.js";
@@ -17,8 +21,11 @@ describe("the server's process", () => {
     });
     after(() => database.drop());
 
-    const start = async (t, url = database.url) => {
-        const server = await startServerProcess({ DATABASE_URL: url });
+    const start = async (t, url = database.url, settings = {}) => {
+        const server = await startServerProcess({
+            DATABASE_URL: url,
+            ...settings,
+        });
         t.after(() => server.stop("SIGKILL"));
         const { token } = (
             await callerOf(server.url)("POST /auth/login", CREDENTIALS)
@@ -125,6 +132,20 @@ describe("the server's process", () => {
         }
         await proxy.restore();
         assert.equal(outcomeOf(await call("POST /orders", body)), "201");
+    });
+
+    it("leaves no upload on its disk, and blames none for a failing disk", async t => {
+        const folder = await mkdtemp(join(tmpdir(), "formash-"));
+        const { call } = await start(t, database.url, { TMPDIR: folder });
+        const upload = bytes =>
+            call("POST /slips", slipForm(bytes)).then(outcomeOf);
+        assert.equal(await upload(), "201");
+        assert.equal(await upload("text"), "422 file notAnImage");
+        assert.equal(await upload(Buffer.alloc(6e6)), "413 file tooManyBytes");
+
+        await until(async () => (await readdir(folder)).length === 0);
+        await rmdir(folder);
+        assert.equal(await upload(), "500 serverFault");
     });
 
     it("logs requests and failures, and no password or token", async t => {
