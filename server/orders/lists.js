@@ -1,5 +1,5 @@
 import { requireRole, scopeOf } from "../../rules/access.js";
-import { formatOrderNumber, SENT_STATUSES } from "../../rules/orderTerms.js";
+import { formatOrderNumber } from "../../rules/orderTerms.js";
 import { boundsOf, findPeriodFaults } from "../../rules/periods.js";
 import { refuseFaults } from "../../rules/refusal.js";
 
@@ -60,15 +60,15 @@ export const listQueue = async (pool, actor, filter) => {
     return readPage(pool, actor, pending, OLDEST_FIRST);
 };
 
-const COUNTS = SENT_STATUSES.map(
-    status => `count(*) FILTER (WHERE status = '${status}')::int AS ${status}`,
-);
+const countsSql = scopeColumn => `
+    SELECT (SELECT count(*) FROM orders
+            WHERE ${scopeColumn} = $1 AND status = 'pending')::int AS pending,
+        coalesce(sum(count) FILTER (WHERE status = 'approved'), 0)::int AS approved,
+        coalesce(sum(count) FILTER (WHERE status = 'cancelled'), 0)::int AS cancelled
+    FROM decided_counts WHERE ${scopeColumn} = $1`;
 
 export const countOrders = async (pool, user) => {
     const { field, value } = scopeOf(user);
-    const { rows } = await pool.query(
-        `SELECT ${COUNTS} FROM orders WHERE ${SCOPE_COLUMNS[field]} = $1`,
-        [value],
-    );
+    const { rows } = await pool.query(countsSql(SCOPE_COLUMNS[field]), [value]);
     return rows[0];
 };

@@ -72,6 +72,25 @@ describe("two server instances at once", () => {
         );
     });
 
+    it("counts each of 20 decisions made together", async () => {
+        const placed = await postAtOnce(21, () => orderBody({}));
+        await Promise.all(
+            placed
+                .slice(1)
+                .map(({ body }, at) =>
+                    via(at, "northZi")(
+                        `POST /orders/${body.id}/${at < 15 ? "approve" : "cancel"}`,
+                        { reason: "No" },
+                    ),
+                ),
+        );
+        assert.deepEqual((await server.as.rahim("GET /orders/counts")).body, {
+            pending: 1,
+            approved: 15,
+            cancelled: 5,
+        });
+    });
+
     const RACES = [
         [
             "POST ORDER/approve",

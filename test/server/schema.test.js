@@ -51,6 +51,23 @@ describe("the schema", () => {
         assert.deepEqual((await as.rahim(`GET /orders/${body.id}`)).body, body);
     });
 
+    it("keeps the counts right when orders are moved to another zone", async () => {
+        const { body } = await as.rahim("POST /orders", orderBody());
+        await as.rahim("POST /orders", orderBody());
+        await as.northZi(`POST /orders/${body.id}/approve`);
+        await server.sql("UPDATE orders SET zone_id = 'south'");
+
+        const countsOf = async call => (await call("GET /orders/counts")).body;
+        const moved = { pending: 1, approved: 1, cancelled: 0 };
+        assert.deepEqual(await countsOf(as.southZi), moved);
+        assert.deepEqual(await countsOf(as.rahim), moved);
+        assert.deepEqual(await countsOf(as.northZi), {
+            pending: 0,
+            approved: 0,
+            cancelled: 0,
+        });
+    });
+
     it("keeps an order as it was submitted, after a ZI corrects its payment", async () => {
         const body = orderBody();
         await as.rahim("POST /orders", body);
