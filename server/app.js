@@ -13,20 +13,21 @@ import { slipRoutes } from "./slips/routes.js";
 const SECOND = 1000;
 
 const openPools = (app, databaseUrl) => {
-    const open = max =>
-        createPool(databaseUrl, {
+    const open = (name, max) => {
+        const pool = createPool(databaseUrl, {
             max,
             // Neither side waits for ever on a peer that vanished, holding locks.
             query_timeout: 30 * SECOND,
             idle_in_transaction_session_timeout: 30 * SECOND,
         });
-    app.decorate("pool", open(10));
+        app.decorate(name, pool);
+        app.addHook("onClose", () => pool.end());
+    };
+    open("pool", 10);
     // Checking a password and storing a slip each take some 20 MB and many
-    // milliseconds. They go two at a time, and queue apart from orders.
-    app.decorate("heavyPool", open(2));
-    app.addHook("onClose", () =>
-        Promise.all([app.pool.end(), app.heavyPool.end()]),
-    );
+    // milliseconds. Each has its own queue, so a flood of one stalls nothing else.
+    open("passwordPool", 2);
+    open("slipPool", 2);
 };
 
 const setReplyHeaders = app => {

@@ -24,7 +24,7 @@ export const authenticate = async request => {
 
 export const signInRoute = async app => {
     app.post("/auth/login", { schema: { body: credentials } }, ({ body }) =>
-        signIn(app.heavyPool, body),
+        signIn(app.passwordPool, body),
     );
 };
 
@@ -39,7 +39,7 @@ export const accountRoutes = async app => {
         { schema: { body: passwordChange } },
         async (request, reply) => {
             const session = { user: request.user, token: tokenOf(request) };
-            await changePassword(app.heavyPool, session, request.body);
+            await changePassword(app.passwordPool, session, request.body);
             return reply.code(204).send();
         },
     );

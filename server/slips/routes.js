@@ -5,6 +5,9 @@ import { malformed, tooLarge } from "../http/errors.js";
 import { idParams } from "../http/shapes.js";
 import { openSlip, storeSlip } from "./store.js";
 
+// Room for the form's boundaries and headers around the image.
+const MAX_FORM_BYTES = LIMITS.slipBytes + 64 * 1024;
+
 const refuseUpload = error => {
     // A full disk is our fault, and the phone should send the slip again.
     if (error.syscall) {
@@ -17,6 +20,10 @@ const refuseUpload = error => {
 
 /** Gives the path of a temporary file, so that slow uploads hold no memory. */
 const receiveUpload = async request => {
+    // The parser would refuse it too, but only once all of it had arrived.
+    if (Number(request.headers["content-length"]) > MAX_FORM_BYTES) {
+        throw tooLarge("file", LIMITS.slipBytes);
+    }
     const { files } = await request.saveRequestFiles().catch(refuseUpload);
     if (files.length === 0) {
         throw refusal("badRequest", [{ path: "file", code: "required" }]);
@@ -36,7 +43,7 @@ export const slipRoutes = async app => {
     app.post("/slips", async (request, reply) => {
         const path = await receiveUpload(request);
         reply.code(201);
-        return storeSlip(app.heavyPool, request.user, path);
+        return storeSlip(app.slipPool, request.user, path);
     });
 
     app.get(

@@ -3,6 +3,7 @@ import { mkdtemp, readdir, rmdir } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { after, before, describe, it } from "node:test";
+import { LIMITS } from "../../rules/limits.js";
 import { createTestDatabase } from "../support/database.js";
 import { startDatabaseProxy } from "../support/databaseProxy.js";
 import { slipForm } from "../support/images.js";
@@ -134,6 +135,20 @@ describe("the server's process", () => {
         assert.equal(outcomeOf(await call("POST /orders", body)), "201");
     });
 
+    it("outlives PostgreSQL ending its connection, as a shutdown does", async t => {
+        const { call } = await start(t);
+        const body = orderBody();
+        const endConnection = () =>
+            database.pool.query(`
+                SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
+                WHERE datname = current_database() AND wait_event_type = 'Lock'`);
+        assert.equal(
+            await interruptOrder(call, body, endConnection),
+            "503 unavailable",
+        );
+        assert.equal(outcomeOf(await call("POST /orders", body)), "201");
+    });
+
     it("leaves no upload on its disk, and blames none for a failing disk", async t => {
         const folder = await mkdtemp(join(tmpdir(), "formash-"));
         const { call } = await start(t, database.url, { TMPDIR: folder });
@@ -141,7 +156,10 @@ describe("the server's process", () => {
             call("POST /slips", slipForm(bytes)).then(outcomeOf);
         assert.equal(await upload(), "201");
         assert.equal(await upload("text"), "422 file notAnImage");
-        assert.equal(await upload(Buffer.alloc(6e6)), "413 file tooManyBytes");
+        assert.equal(
+            await upload(Buffer.alloc(LIMITS.slipBytes + 1)),
+            "413 file tooManyBytes",
+        );
 
         await until(async () => (await readdir(folder)).length === 0);
         await rmdir(folder);

@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
 import { describe, it } from "node:test";
 import { MAX_FAILURES } from "../../server/auth/throttle.js";
+import { slipForm } from "../support/images.js";
 import { begin, untilBlocked } from "../support/locks.js";
+import { orderBody } from "../support/orderBodies.js";
 import {
     callerOf,
     outcomeOf,
@@ -57,6 +59,20 @@ describe("signing in", () => {
             [(await guess()).status, (await guess()).status],
             [422, 429],
         );
+    });
+
+    it("holds up no slip or order while sign-ins are backed up", async () => {
+        const gate = await begin(server.pool, "LOCK TABLE password_failures");
+        const attempts = atOnce(30, "D-2", "guess");
+        try {
+            await untilBlocked(server.pool, 4);
+            const slip = await server.as.rahim("POST /slips", slipForm());
+            const order = await server.as.rahim("POST /orders", orderBody());
+            assert.deepEqual([slip, order].map(outcomeOf), ["201", "201"]);
+        } finally {
+            await gate.commit();
+            await attempts;
+        }
     });
 
     it("stores neither a password nor a token", async () => {

@@ -1,12 +1,16 @@
 import assert from "node:assert/strict";
 import { randomBytes } from "node:crypto";
+import { once } from "node:events";
+import { request } from "node:http";
+import { json } from "node:stream/consumers";
 import { describe, it } from "node:test";
 import { LIMITS } from "../../rules/limits.js";
 import { JPEG, PNG, slipFile, slipForm } from "../support/images.js";
 import { outcomeOf, serveSmallCompany } from "../support/server.js";
 
 describe("slips", () => {
-    const { as } = serveSmallCompany();
+    const server = serveSmallCompany();
+    const { as } = server;
     const upload = body => as.rahim("POST /slips", body);
     const roundTrip = async bytes =>
         as.rahim(`GET ${(await upload(slipForm(bytes))).body.url}`);
@@ -28,6 +32,24 @@ describe("slips", () => {
             slipForm(Buffer.concat([largest], LIMITS.slipBytes + 1)),
         );
         assert.equal(outcomeOf(reply), "413 file tooManyBytes");
+    });
+
+    it("refuses a far larger one before it has arrived", async t => {
+        const sending = request(`${server.urls[0]}/slips`, {
+            method: "POST",
+            headers: {
+                authorization: `Bearer ${server.tokens.rahim}`,
+                "content-type": "multipart/form-data; boundary=b",
+                "content-length": 2 * LIMITS.slipBytes,
+            },
+        });
+        t.after(() => sending.destroy());
+        sending.flushHeaders();
+        const [reply] = await once(sending, "response");
+        assert.equal(
+            outcomeOf({ status: reply.statusCode, body: await json(reply) }),
+            "413 file tooManyBytes",
+        );
     });
 
     it("refuses what is not a whole JPEG or PNG", async () => {
