@@ -26,7 +26,9 @@ export const findPeriodFaults = ({ period, from, to }) =>
     period === "custom"
         ? listFaults({
               from: checkDay(from),
-              to: checkDay(to) ?? faultIf(to < from, "endsBeforeStart"),
+              to:
+                  checkDay(to) ??
+                  faultIf(!checkDay(from) && to < from, "endsBeforeStart"),
           })
         : [];
 
