@@ -9,12 +9,16 @@ import {
 const ENTRY = { service: "com.formash.app.session" };
 
 // iOS keeps the keychain when an app is deleted, but not the app's storage.
-// A secret without this marker was left by an earlier install.
+// A secret without this marker was left by an earlier install, or by a sign-out
+// at which the keychain failed, and the phone may be in other hands by now.
 const MARKER = "savedByThisInstall";
 const markers = createAsyncStorage("vault");
 
 const clear = async () => {
-    await resetGenericPassword(ENTRY);
+    await Promise.all([
+        markers.removeItem(MARKER),
+        resetGenericPassword(ENTRY),
+    ]);
 };
 
 const read = async () => {

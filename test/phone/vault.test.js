@@ -8,6 +8,7 @@ jest.mock("@react-native-async-storage/async-storage", () => ({
     createAsyncStorage: () => ({
         getItem: async key => mockStorage.get(key) ?? null,
         setItem: async (key, value) => mockStorage.set(key, value),
+        removeItem: async key => mockStorage.delete(key),
     }),
 }));
 
@@ -20,7 +21,9 @@ jest.mock("react-native-keychain", () => ({
         mockEntries.set(options.service, { username, password, ...options });
         return { service: options.service };
     }),
-    resetGenericPassword: async ({ service }) => mockEntries.delete(service),
+    resetGenericPassword: jest.fn(async ({ service }) =>
+        mockEntries.delete(service),
+    ),
 }));
 
 beforeEach(async () => {
@@ -44,6 +47,13 @@ test("a secret stays in this phone's keychain", () => {
 
 test("a secret left by an earlier install is erased", async () => {
     mockStorage.clear();
+    expect(await vault.read()).toBeNull();
+    expect(mockEntries.size).toBe(0);
+});
+
+test("a secret that the keychain failed to erase is never read again", async () => {
+    keychain.resetGenericPassword.mockRejectedValueOnce(new Error("Locked"));
+    await expect(vault.clear()).rejects.toThrow("Locked");
     expect(await vault.read()).toBeNull();
     expect(mockEntries.size).toBe(0);
 });
