@@ -88,8 +88,9 @@ export const createAccount = (
         resume: async () => {
             await loaded;
             await Promise.all([
-                ...[reference, history, habits].map(part => part.retry()),
-                sender.sendNow(),
+                ...[reference, history, habits, drafts].map(part =>
+                    part.retry(),
+                ),
                 canSend() && refreshAll(),
             ]);
         },

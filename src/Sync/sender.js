@@ -20,7 +20,8 @@ export const createSender = ({
         placed: {},
         // Orders that the server already held, without the dealer's last edits.
         placedEarlier: {},
-        sendNow: () => sendNow(),
+        // Wakes the sender once any unread draft has taken its place in the queue.
+        sendNow: drafts.retry,
     }));
     let waitMs = FIRST_WAIT_MS;
     let timer;
@@ -66,8 +67,5 @@ export const createSender = ({
 
     const wake = oneRunAtATime(() => sendAll().catch(stall));
 
-    // A draft that could not be read before may belong at the front.
-    const sendNow = () => drafts.retry().then(wake);
-
-    return { store, wake, sendNow, close: () => clearTimeout(timer) };
+    return { store, wake, close: () => clearTimeout(timer) };
 };

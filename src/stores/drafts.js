@@ -88,12 +88,15 @@ export const createDrafts = ({ device, userId, onSubmit, onQueueChange }) => {
     const remove = async id =>
         !list.isTaken(id) || changeUnlessLocked(id, () => null);
 
-    store.setState({ save, submit, reopen, remove, retry: list.retry });
+    // A draft that could not be read before may be a queued one.
+    const retry = () => list.retry().then(onQueueChange);
+
+    store.setState({ save, submit, reopen, remove, retry });
 
     return {
         store,
         load: list.load,
-        retry: list.retry,
+        retry,
         close: list.close,
         nextToSend: () => queue()[0],
 

@@ -143,6 +143,20 @@ for (const [what, keyCount] of [
     });
 }
 
+test("a queued order that the dealer's Retry reads is sent at once", async t => {
+    const phone = await openPhone(t);
+    await phone.setOnline(false);
+    const id = await phone.order();
+    phone.device.storage.failWhen(({ name }) => name === "drafts");
+    await phone.restart();
+    await phone.setOnline(true);
+    phone.device.storage.failWhen(null);
+
+    await phone.drafts().retry();
+
+    assert.deepEqual(phone.serverIds(), [id]);
+});
+
 test("every other store shows a failed write, and writes it on the next foreground", async t => {
     const phone = await openPhone(t);
     const prefs = () => phone.services.prefs.getState();
