@@ -19,15 +19,8 @@ export const withUploadsOf = (earlier, draft) =>
         return slipLocalPath ? { slipUrl: uploaded?.slipUrl ?? null } : null;
     });
 
-const slipNamesIn = value =>
-    typeof value === "object" && value !== null
-        ? Object.entries(value).flatMap(([key, inner]) =>
-              key === "slipLocalPath" && inner ? inner : slipNamesIn(inner),
-          )
-        : [];
-
-// The wizard's own state may hold a half-typed payment, with its slip.
-const slipNamesOf = ({ form, wizard }) => slipNamesIn([form.payments, wizard]);
+const slipNamesOf = ({ form }) =>
+    form.payments.flatMap(({ slipLocalPath }) => slipLocalPath || []);
 
 /**
  * Deletes only files that it has seen a draft name, so those of an unreadable
