@@ -57,6 +57,15 @@ test("every total agrees to the paisa with integer arithmetic", () => {
     });
 });
 
+test("a line's total carries no float residue", () => {
+    forAll(upToDigits(8), quantities, (paisa, requestedQty) =>
+        assert.equal(
+            lineTotalOf({ unitPrice: takaOf(paisa), requestedQty }),
+            takaOf(paisa * BigInt(requestedQty)),
+        ),
+    );
+});
+
 test("amounts are told apart by one paisa, and never by float residue", () => {
     forAll(anyPaisa, anyPaisa, (one, other) => {
         const floatSum = takaOf(one) + takaOf(other);
