@@ -21,6 +21,7 @@ const surelyWas = (order, kind) =>
     decisionsOn(order).some(act => act.kind === kind && act.doneAt);
 
 const checkPlaced = (order, { placed, draft, slipNameOf }) => {
+    assert.equal(placed.id, order.id, "placed under another id");
     assert.equal(placed.dealerId, `${order.userId}Co`, "sent as someone else");
 
     const submits = order.isOvertaken ? order.acts : decisionsOn(order);
