@@ -46,7 +46,7 @@ const Field = ({
             {error ? (
                 <AppText
                     role="alert"
-                    aria-live="polite"
+                    accessibilityLiveRegion="polite"
                     variant="caption"
                     tone="danger"
                 >

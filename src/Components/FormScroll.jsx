@@ -9,14 +9,14 @@ export const FormScrollContext = createContext(null);
 /** Scrolls a form, and keeps the field being typed in, with its error, above the keyboard. */
 const FormScroll = ({ contentContainerStyle, ...props }) => {
     const scroll = useRef(null);
-    const content = useRef(null);
-    const [sight] = useState(() => createSight(scroll, content));
+
+    const [sight] = useState(() => createSight(scroll));
 
     return (
         <FormScrollContext value={sight}>
             <ScrollView
                 ref={scroll}
-                innerViewRef={content}
+
                 keyboardShouldPersistTaps="handled"
                 scrollEventThrottle={50}
                 onScroll={sight.onScroll}

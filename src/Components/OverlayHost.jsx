@@ -1,4 +1,4 @@
-import { createContext, Fragment, useState } from "react";
+import { createContext, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 export const SetOverlaysContext = createContext(null);
@@ -17,8 +17,15 @@ const OverlayHost = ({ children }) => {
                 >
                     {children}
                 </View>
-                {open.map(([id, overlay]) => (
-                    <Fragment key={id}>{overlay}</Fragment>
+                {open.map(([id, overlay], at) => (
+                    <View
+                        key={id}
+                        collapsable={false}
+                        aria-hidden={at < open.length - 1}
+                        style={StyleSheet.absoluteFill}
+                    >
+                        {overlay}
+                    </View>
                 ))}
             </View>
         </SetOverlaysContext>

@@ -1,7 +1,7 @@
 import { space } from "../Config/layout";
 
 /** Follows what a ScrollView shows, and scrolls it just enough to show a field. */
-export const createSight = (scrollRef, contentRef) => {
+export const createSight = scrollRef => {
     let top = 0;
     let room = 0;
     let keptField = null;
@@ -13,7 +13,8 @@ export const createSight = (scrollRef, contentRef) => {
             return;
         }
         fieldAwaitingLayout = null;
-        field?.measureLayout(contentRef.current, (x, y, width, height) => {
+        const content = scrollRef.current?.getInnerViewRef();
+        field?.measureLayout(content, (x, y, width, height) => {
             const leastTop = y + height + space.sm - room;
             const wanted = Math.min(Math.max(top, leastTop), y - space.sm);
             if (wanted !== top) {

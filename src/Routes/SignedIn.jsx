@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
-import { useMemo, useState } from "react";
+import { Image } from "expo-image";
+import { useEffect, useMemo, useState } from "react";
 
 import { ServicesContext, useServices } from "../Components/services";
 import { useTheme } from "../Components/theme";
@@ -39,6 +40,14 @@ const SignedIn = ({ account }) => {
             colors: { ...DefaultTheme.colors, background: colours.page },
         }),
         [colours, isDark],
+    );
+
+    // Slips are cached in memory, and are this user's alone.
+    useEffect(
+        () => () => {
+            Image.clearMemoryCache();
+        },
+        [],
     );
 
     return (

@@ -45,7 +45,8 @@ const SlipScreen = ({ route, navigation }) => {
                 <Zoomable>
                     {source && (
                         <Image
-                            alt={t("slip.picture")}
+                            accessible
+                            accessibilityLabel={t("slip.picture")}
                             source={source}
                             cachePolicy="memory"
                             contentFit="contain"

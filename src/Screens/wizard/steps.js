@@ -16,5 +16,5 @@ export const stepsUpTo = (last, hasLines) =>
         step => STEPS.indexOf(step) <= STEPS.indexOf(last),
     );
 
-export const laterOf = (one, other) =>
-    STEPS.indexOf(one) > STEPS.indexOf(other) ? one : other;
+export const comesAfter = (one, other) =>
+    STEPS.indexOf(one) > STEPS.indexOf(other);

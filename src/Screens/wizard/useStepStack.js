@@ -4,7 +4,7 @@ import { Keyboard } from "react-native";
 
 import { useChecks, useOrderFormContext } from "../order-form/orderFormContext";
 import { sectionOf } from "../order-form/sections";
-import { laterOf, stepsFor, stepsUpTo } from "./steps";
+import { comesAfter, stepsFor, stepsUpTo } from "./steps";
 
 /** Keeps the stack at the steps up to the current one, so that Back is always one step back. */
 export const useStepStack = ({ stack, dispatch, draft, keeper }) => {
@@ -12,7 +12,7 @@ export const useStepStack = ({ stack, dispatch, draft, keeper }) => {
     const hasLines = useChecks(state => state.order.lines.length > 0);
     const step = stack.routes[stack.index].name;
     const [reached, setReached] = useState(draft.wizard.reached);
-    if (laterOf(step, reached) !== reached) {
+    if (comesAfter(step, reached)) {
         setReached(step);
     }
 
@@ -39,17 +39,16 @@ export const useStepStack = ({ stack, dispatch, draft, keeper }) => {
     // The hardware button changes the step too, so this follows the stack and not `goTo`.
     const lastStep = useRef(step);
     useLayoutEffect(() => {
-        const left = lastStep.current;
-        lastStep.current = step;
-        if (left === step) {
+        if (lastStep.current === step) {
             return;
         }
-        if (left === "payment") {
+        lastStep.current = step;
+        if (comesAfter(step, "payment")) {
             paymentActions.dropBlanks();
         }
         lineActions.forgetRemoval();
         const { reveal, order } = checks.getState();
-        reveal(fault => sectionOf(fault) === left || step === "review");
+        reveal(fault => comesAfter(step, sectionOf(fault)));
         if (step === "payment" && order.payments.length === 0) {
             paymentActions.add();
         }
@@ -57,8 +56,7 @@ export const useStepStack = ({ stack, dispatch, draft, keeper }) => {
     }, [step, reached, checks, paymentActions, lineActions, keeper]);
 
     // Delivery leaves the bar only once the dealer has gone on without products.
-    const showsDelivery =
-        hasLines || laterOf(reached, "products") === "products";
+    const showsDelivery = hasLines || !comesAfter(reached, "products");
     return {
         step,
         steps: useMemo(() => stepsFor(showsDelivery), [showsDelivery]),

@@ -45,7 +45,7 @@ const ResultsHeading = ({ count, isApproximate }) => {
             <AppText
                 variant={showsClosest ? "label" : "tag"}
                 tone={showsClosest ? "warning" : "text"}
-                aria-live="polite"
+                accessibilityLiveRegion="polite"
             >
                 {t(showsClosest ? "products.closest" : "products.count", {
                     count,
