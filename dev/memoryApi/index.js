@@ -30,6 +30,7 @@ export const createMemoryApi = (company, { now = () => Date.now() } = {}) => {
     const tables = {
         sessions: [],
         submissions: [],
+        refusedAttempts: [],
         ...company,
         products: productsWithReservations(company),
     };

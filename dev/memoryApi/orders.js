@@ -7,7 +7,7 @@ import {
 } from "../../rules/decisions.js";
 import { formatOrderNumber } from "../../rules/orderTerms.js";
 import { findById } from "../../rules/reference.js";
-import { refusal } from "../../rules/refusal.js";
+import { Refusal, refusal } from "../../rules/refusal.js";
 import {
     applyStockMoves,
     stockMoves,
@@ -47,6 +47,25 @@ export const getOrder = ({ tables, user }, id) => {
     return withMaxQuantities(order, tables.products);
 };
 
+// An attempt that was refused once stays refused, though the cause may have gone.
+const acceptAttempt = (request, body) => {
+    const { tables } = request;
+    const id = `${body.id}/${body.attemptId}`;
+    const refused = findById(tables.refusedAttempts, id);
+    if (refused) {
+        throw refusal(refused.code, refused.faults);
+    }
+    try {
+        return acceptOrder(body, contextOf(request));
+    } catch (error) {
+        if (body.attemptId && error instanceof Refusal) {
+            const row = { id, code: error.code, faults: error.faults };
+            tables.refusedAttempts = [...tables.refusedAttempts, row];
+        }
+        throw error;
+    }
+};
+
 export const placeOrder = (request, body) => {
     const { tables, user } = request;
     const content = JSON.stringify([user.dealerId, submissionOf(body)]);
@@ -59,7 +78,7 @@ export const placeOrder = (request, body) => {
         return getOrder(request, body.id);
     }
 
-    const order = acceptOrder(body, contextOf(request));
+    const order = acceptAttempt(request, body);
     tables.submissions = [...tables.submissions, { id: order.id, content }];
     return store(tables, null, { ...order, number: nextNumber(tables.orders) });
 };

@@ -1,7 +1,7 @@
 import { requireRole } from "../../rules/access.js";
 import { acceptOrder } from "../../rules/decisions.js";
 import { findSizeFaults } from "../../rules/orderFaults.js";
-import { refusal, refuseFaults } from "../../rules/refusal.js";
+import { Refusal, refusal, refuseFaults } from "../../rules/refusal.js";
 import {
     applyStockMoves,
     stockMoves,
@@ -16,7 +16,11 @@ import { findOrder, insertOrder } from "./store.js";
 // While another post of this id is under way, this waits for its outcome.
 const claimId = statement(`
     INSERT INTO submissions (id, body) VALUES ($1, $2)
-    ON CONFLICT DO NOTHING RETURNING id`);
+    ON CONFLICT DO NOTHING RETURNING refusal_of(id, $3) AS refused`);
+
+const freeIdAndKeepRefusal = statement(`
+    WITH freed AS (DELETE FROM submissions WHERE id = $1)
+    INSERT INTO refused_attempts (order_id, attempt_id, refusal) VALUES ($1, $2, $3)`);
 
 const selectSameSubmission = statement(`
     SELECT id FROM submissions JOIN orders USING (id)
@@ -51,19 +55,40 @@ const accept = async (client, actor, submission) => {
 };
 
 /**
- * The phone takes a refusal to mean that the order does not exist. So the id is
- * claimed before any check whose answer can change, the user's role included.
+ * The phone takes a refusal to mean that the order does not exist, and that no
+ * other post of this attempt will make it. So the id is claimed before any check
+ * whose answer can change, the user's role included, and is held until the
+ * refusal is stored.
  */
-export const placeOrder = (pool, actor, body) => {
+export const placeOrder = async (pool, actor, body) => {
+    const { id, attemptId } = body;
     const createdAt = body.createdAt && new Date(body.createdAt).toISOString();
     const submission = submissionOf({ ...body, createdAt });
     const json = JSON.stringify(submission);
 
-    return inTransaction(pool, async client => {
-        const isNew = (await claimId(client, body.id, json)).length > 0;
-        const order = isNew
-            ? await accept(client, actor, submission)
-            : await replay(client, actor.user, body.id, json);
-        return { order, isNew };
+    const outcome = await inTransaction(pool, async client => {
+        const [claim] = await claimId(client, id, json, attemptId);
+        if (!claim) {
+            const order = await replay(client, actor.user, id, json);
+            return { order, isNew: false };
+        }
+        if (claim.refused) {
+            throw refusal(claim.refused.code, claim.refused.faults);
+        }
+        try {
+            const order = await accept(client, actor, submission);
+            return { order, isNew: true };
+        } catch (error) {
+            if (!attemptId || !(error instanceof Refusal)) {
+                throw error;
+            }
+            const { code, faults } = error;
+            await freeIdAndKeepRefusal(client, id, attemptId, { code, faults });
+            return error; // Thrown here, it would be rolled back.
+        }
     });
+    if (outcome instanceof Refusal) {
+        throw outcome;
+    }
+    return outcome;
 };

@@ -57,7 +57,12 @@ const reviewedLine = object(
 
 export const submission = object(
     { id: uuid, lines: listOf(requestedLine), ...money },
-    { ...texts("locationId"), ...delivery, createdAt: orNull(instant) },
+    {
+        ...texts("locationId"),
+        ...delivery,
+        createdAt: orNull(instant),
+        attemptId: orNull(uuid),
+    },
 );
 
 export const ziEdit = object(

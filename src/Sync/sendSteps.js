@@ -31,6 +31,7 @@ export const createSendSteps = ({
     drafts,
     client,
     slipFiles,
+    newId,
     onPlaced,
     onRefused,
 }) => {
@@ -90,16 +91,19 @@ export const createSendSteps = ({
         reuploadedIds.delete(draft.id);
     };
 
+    // The lock, `attempted`, is the attempt's id. Every post under it carries that
+    // id, so the server can refuse a late one as it refused its retry.
     const post = async queued => {
         const draft = queued.attempted
             ? queued
-            : { ...queued, attempted: true };
+            : { ...queued, attempted: newId() };
         if (!(await drafts.replace(queued, draft))) {
             return;
         }
-        const answer = await answerTo(client, bodyOf(draft));
+        const body = { ...bodyOf(draft), attemptId: draft.attempted };
+        const answer = await answerTo(client, body);
         if (answer.order) {
-            onPlaced(answer);
+            onPlaced(answer.order);
             await drafts.removeSent(draft.id);
         } else {
             await settleRefusal(draft, answer.reason);

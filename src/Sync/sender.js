@@ -18,7 +18,6 @@ export const createSender = ({
         sendingId: null,
         isStalled: false,
         placed: {},
-        // Orders that the server already held, without the dealer's last edits.
         placedEarlier: {},
         // Wakes the sender once any unread draft has taken its place in the queue.
         sendNow: drafts.retry,
@@ -30,13 +29,11 @@ export const createSender = ({
         drafts,
         client,
         slipFiles: device.slipFiles,
+        newId: device.newId,
         onRefused,
-        onPlaced: ({ order, isEarlier }) => {
-            store.setState(({ placed, placedEarlier }) => ({
+        onPlaced: order => {
+            store.setState(({ placed }) => ({
                 placed: { ...placed, [order.id]: order },
-                ...(isEarlier && {
-                    placedEarlier: { ...placedEarlier, [order.id]: true },
-                }),
             }));
             onPlaced(order);
         },

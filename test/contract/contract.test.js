@@ -5,6 +5,7 @@ import { createHttpApi } from "../../src/Api/index.js";
 import { serveSmallCompany } from "../support/server.js";
 import { createSmallCompany } from "../support/smallCompany.js";
 import { accountCases } from "./accounts.js";
+import { attemptCases } from "./attempts.js";
 import { listCases } from "./lists.js";
 import { placingCases } from "./placing.js";
 import { referenceCases } from "./reference.js";
@@ -54,6 +55,7 @@ const describeApi = (name, setUp) =>
         describe("reference data", () => referenceCases(world));
         describe("slips", () => slipCases(world));
         describe("placing", () => placingCases(world));
+        describe("attempts", () => attemptCases(world));
         describe("review", () => reviewCases(world));
         describe("lists", () => listCases(world));
     });

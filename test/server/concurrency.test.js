@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { describe, it } from "node:test";
 import { begin, untilBlocked } from "../support/locks.js";
-import { orderBody } from "../support/orderBodies.js";
+import { newAttempt, orderBody } from "../support/orderBodies.js";
 import {
     callerOf,
     outcomeOf,
@@ -59,6 +59,30 @@ describe("two server instances at once", () => {
             remarks: `${at}`,
         }));
         assert.deepEqual(tally(replies), { 201: 1, "409 orderIdTaken": 9 });
+    });
+
+    it("a post that waits while its attempt is refused gets that refusal, though the cause has gone", async () => {
+        const body = newAttempt(orderBody({ scarce: 11 }));
+        const gate = await begin(
+            server.pool,
+            "LOCK TABLE refused_attempts IN SHARE MODE",
+        );
+        const retry = via(0, "rahim")("POST /orders", body);
+        await untilBlocked(server.pool, 1);
+        // The table's lock puts the restock between the two posts.
+        const restock = server.sql(`LOCK TABLE products IN EXCLUSIVE MODE;
+            UPDATE products SET stock = 100 WHERE id = 'scarce'`);
+        await untilBlocked(server.pool, 2);
+        const late = via(1, "rahim")("POST /orders", body);
+        await untilBlocked(server.pool, 3).finally(gate.commit);
+        await restock;
+
+        assert.deepEqual(tally(await Promise.all([retry, late])), {
+            "422 lines.0.requestedQty aboveStock": 2,
+        });
+        assert.deepEqual(await scarce(), { stock: 100, reserved: 0 });
+        const next = await server.as.rahim("POST /orders", newAttempt(body));
+        assert.equal(outcomeOf(next), "201");
     });
 
     it("orders that name their products in opposite ways all pass", async () => {

@@ -90,6 +90,7 @@ describe("malformed input", () => {
         const lookalikes = [
             ["id", "ABCDEF00-0000-4000-8000-000000000000"],
             ["id", `urn:uuid:${body.id}`],
+            ["attemptId", "1"],
             ["lines.0.requestedQty", "3"],
             ["payments.0.amount", "950"],
             ["payments.0.refNo", 17],

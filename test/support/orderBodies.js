@@ -54,6 +54,8 @@ export const orderBody = (
     ...changes,
 });
 
+export const newAttempt = body => ({ ...body, attemptId: randomUUID() });
+
 export const karimsBody = quantities =>
     orderBody(quantities, { locationId: "karimShop" });
 

@@ -27,7 +27,7 @@ test("whatever goes wrong, no order is lost, doubled, out of turn or sent by ano
     );
 
     t.diagnostic(`Orders by ending: ${JSON.stringify(countByEnding)}`);
-    for (const ending of ["placed", "placedLate", "returned", "deleted"]) {
+    for (const ending of ["placed", "returned", "deleted"]) {
         assert.ok(countByEnding[ending] > 0, `no order ended as ${ending}`);
     }
 });

@@ -48,7 +48,12 @@ test("all that the first release stored opens offline", async t => {
         [
             ["draft", false, "invalid", "review"],
             ["queued", false, undefined, "review"],
-            ["queued", true, undefined, "review"],
+            [
+                "queued",
+                "3c9d1f52-7a41-4e0b-b6d8-52e0a7c4f913",
+                undefined,
+                "review",
+            ],
             ["draft", false, undefined, "review"],
         ],
     );

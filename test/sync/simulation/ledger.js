@@ -5,7 +5,7 @@ export const createLedger = () => {
     let clock = 0;
 
     const open = (id, userId) => {
-        orders.set(id, { id, userId, acts: [], refusedPostAt: 0 });
+        orders.set(id, { id, userId, acts: [] });
     };
 
     /** An act whose `result` is never true may have happened, or may not. */
@@ -25,17 +25,14 @@ export const createLedger = () => {
 
     const watchPost = ({ id }) => {
         const order = orders.get(id);
-        const postedAt = ++clock;
         const onAccepted = () => {
             if (order && !order.acceptedAt) {
                 order.acceptedAt = ++clock;
-                // It had been given up on, and a later post of it was refused.
-                order.isOvertaken = order.refusedPostAt > postedAt;
             }
         };
         const onRefused = ({ status }) => {
-            if (order && status !== 401) {
-                order.refusedPostAt = Math.max(order.refusedPostAt, postedAt);
+            // Every order here is well formed, so a 400 is a post cut short.
+            if (order && ![400, 401].includes(status)) {
                 giveReason(order);
             }
         };

@@ -24,7 +24,7 @@ const checkPlaced = (order, { placed, draft, slipNameOf }) => {
     assert.equal(placed.id, order.id, "placed under another id");
     assert.equal(placed.dealerId, `${order.userId}Co`, "sent as someone else");
 
-    const submits = order.isOvertaken ? order.acts : decisionsOn(order);
+    const submits = decisionsOn(order);
     const submit = submits.find(
         ({ kind, form }) =>
             kind === "submit" && form.remarks === placed.remarks,
@@ -37,7 +37,7 @@ const checkPlaced = (order, { placed, draft, slipNameOf }) => {
             .form.payments.map(({ slipLocalPath }) => slipLocalPath),
         "placed without its own slips",
     );
-    assert.ok(order.isOvertaken || !draft, "placed, and a draft as well");
+    assert.ok(!draft, "placed, and a draft as well");
 };
 
 const checkDraft = (order, draft) => {
@@ -114,11 +114,8 @@ export const checkMoment = ({ device }, ledger, account) => {
         );
     }
     for (const { id, attempted, form } of [...shown, ...stored]) {
-        const { acceptedAt, isOvertaken, hasLostSlip } = ledger.orders.get(id);
-        assert.ok(
-            attempted || !acceptedAt || isOvertaken,
-            "editable though placed",
-        );
+        const { acceptedAt, hasLostSlip } = ledger.orders.get(id);
+        assert.ok(attempted || !acceptedAt, "editable though placed");
         for (const { slipLocalPath: name } of form.payments) {
             assert.ok(
                 !name || hasLostSlip || slipFiles.includes(name),
@@ -146,9 +143,6 @@ export const checkPromises = ({ api }, ledger, drafts) => {
         }
         if (placed) {
             checkPlaced(order, { placed, draft, slipNameOf });
-            if (order.isOvertaken) {
-                return "placedLate";
-            }
             checkTurn(order, orders);
             return "placed";
         }

@@ -47,7 +47,7 @@ const THEMES = {
             sellOut: 5,
             deliverLate: 2,
         },
-        fates: { works: 6, lateRequest: 3, lostReply: 1 },
+        fates: { works: 6, lateRequest: 3, lostReply: 1, cutShort: 1 },
     },
     badDisk: {
         actions: {

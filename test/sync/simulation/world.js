@@ -7,6 +7,7 @@ import { createMemoryApi } from "../../../dev/memoryApi/index.js";
 import { refusal } from "../../../rules/refusal.js";
 import { createServices } from "../../../src/Sync/services.js";
 import { createSmallCompany } from "../../support/smallCompany.js";
+import { cutShort } from "../support/cutShort.js";
 import { interceptApi } from "../support/tapApi.js";
 
 const company = createSmallCompany();
@@ -29,7 +30,7 @@ const NETWORK_FATES = {
     serverFault: () => refuse("serverFault"),
     faultAfterCommit: ({ perform }) =>
         perform().finally(() => refuse("unavailable")),
-    cutShort: ({ perform }) => perform(() => refuse("badRequest")),
+    cutShort: ({ perform }) => perform(() => Promise.reject(cutShort())),
 };
 
 export const createWorld = ledger => {
