@@ -1,5 +1,6 @@
 // A seeded catalogue of tiles, sanitaryware and tableware. It is untidy on purpose, as back-office
 // data is: several code schemes, several spellings of a size, and both encodings of য়, ড় and ঢ়.
+import { toBanglaDigits } from "../../rules/typedNumbers.js";
 import {
     CATEGORY_NAMES,
     COLOURS,
@@ -22,9 +23,6 @@ export const CATEGORIES = CATEGORY_NAMES.map(({ en, bn, code }, sort) => ({
     nameBn: bn,
     sort,
 }));
-
-export const banglaDigits = text =>
-    text.replace(/\d/g, digit => "০১২৩৪৫৬৭৮৯"[digit]);
 
 /** Writes য়, ড় and ঢ় as one character each, which no Unicode normal form does. */
 export const precompose = text =>
@@ -135,7 +133,7 @@ export const generateCatalogue = (count, seed = 1) => {
         }
         usedCodes.add(bareCode);
         const nameEn = `${series.en} ${colour.en} ${item.en}`;
-        const nameBn = banglaDigits(
+        const nameBn = toBanglaDigits(
             `${series.bn} ${colour.bn} ${item.bn}`,
         ).normalize("NFC");
         products.push({

@@ -24,8 +24,6 @@ const daysIn = month => {
 
 const BrowserDatePicker = ({
     day: initialDay,
-    minDay = "1900-01-01",
-    maxDay = "2100-12-31",
     dark,
     doneLabel,
     cancelLabel,
@@ -48,14 +46,12 @@ const BrowserDatePicker = ({
                     <b>{nameOf(month, { month: "long", year: "numeric" })}</b>
                     <button
                         aria-label="Previous month"
-                        disabled={days[0] <= minDay}
                         onClick={() => setMonth(addMonths(month, -1))}
                     >
                         ‹
                     </button>
                     <button
                         aria-label="Next month"
-                        disabled={days.at(-1) >= maxDay}
                         onClick={() => setMonth(addMonths(month, 1))}
                     >
                         ›
@@ -70,7 +66,6 @@ const BrowserDatePicker = ({
                             key={day}
                             aria-label={day}
                             aria-pressed={day === chosenDay}
-                            disabled={day < minDay || day > maxDay}
                             style={{
                                 gridColumn: new Date(day).getUTCDay() + 1,
                             }}

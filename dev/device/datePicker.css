@@ -49,10 +49,6 @@
         opacity: 0.6;
     }
 
-    button:disabled {
-        opacity: 0.35;
-    }
-
     button[aria-pressed="true"] {
         background: var(--tint);
         color: var(--card);

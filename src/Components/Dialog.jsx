@@ -1,67 +1,10 @@
-import { View } from "react-native";
-
-import { cardSurface, corner, space } from "../Config/layout";
-import AppText from "./AppText";
-import Button from "./Button";
-import FormScroll from "./FormScroll";
+import DialogPanel from "./DialogPanel";
 import Overlay from "./Overlay";
-import { themedStyles } from "./theme";
-import { useWords } from "./words";
 
-/** `action` holds the props of the confirming button. The buttons never scroll away. */
-const Dialog = ({ title, message, action, closeTitle, onClose, children }) => {
-    const styles = useStyles();
-    const { t } = useWords();
-    return (
-        <Overlay onClose={onClose} style={styles.place}>
-            <View
-                role="dialog"
-                aria-modal
-                aria-label={title}
-                style={styles.dialog}
-            >
-                <FormScroll
-                    style={styles.body}
-                    contentContainerStyle={styles.content}
-                >
-                    <AppText role="heading" variant="strong">
-                        {title}
-                    </AppText>
-                    {message && <AppText tone="hint">{message}</AppText>}
-                    {children}
-                </FormScroll>
-                <View style={styles.buttons}>
-                    <Button
-                        look="outlined"
-                        title={closeTitle ?? t("common.close")}
-                        onPress={onClose}
-                        style={styles.button}
-                    />
-                    <Button {...action} style={styles.button} />
-                </View>
-            </View>
-        </Overlay>
-    );
-};
-
-const useStyles = themedStyles(colours => ({
-    place: {
-        margin: 0,
-        paddingHorizontal: space.md,
-        paddingVertical: space.sm,
-        alignItems: "center",
-    },
-    dialog: {
-        ...cardSurface(colours),
-        flexShrink: 1,
-        width: "100%",
-        maxWidth: 380,
-        borderRadius: corner.panel,
-    },
-    body: { flexGrow: 0 },
-    content: { gap: space.sm, paddingBottom: 0 },
-    buttons: { flexDirection: "row", gap: space.sm, padding: space.smd },
-    button: { flex: 1 },
-}));
+const Dialog = props => (
+    <Overlay onClose={props.onClose}>
+        <DialogPanel {...props} />
+    </Overlay>
+);
 
 export default Dialog;

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { isReturned } from "../Config/statuses";
 import Notice from "./Notice";
 import { openFromHome } from "./openFromHome";
-import { useDrafts, useServices } from "./services";
+import { useDrafts, useServices, useUser } from "./services";
 import { useWords } from "./words";
 
 const hasFailed = state => state.saveFailed;
@@ -26,6 +26,7 @@ const DraftAlerts = ({ shownDraftId, isCramped }) => {
     const { t } = useWords();
     const navigation = useNavigation();
     const isListed = useRoute().name === "Unsent";
+    const isDealer = useUser().role === "dealer";
     const writeFailed = useWriteFailed();
     const count = useDrafts(
         ({ drafts }) =>
@@ -46,7 +47,7 @@ const DraftAlerts = ({ shownDraftId, isCramped }) => {
                     hint={t("storage.failedHint")}
                 />
             )}
-            {count > 0 && !isListed && !isCramped && (
+            {isDealer && count > 0 && !isListed && !isCramped && (
                 <Notice
                     isStrip
                     tone="danger"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { space } from "../Config/layout";
 import AppText from "./AppText";
+import FieldError from "./FieldError";
 import { FormScrollContext } from "./FormScroll";
 
 /**
@@ -43,16 +44,7 @@ const Field = ({
                 </AppText>
             )}
             {children}
-            {error ? (
-                <AppText
-                    role="alert"
-                    accessibilityLiveRegion="polite"
-                    variant="caption"
-                    tone="danger"
-                >
-                    {error}
-                </AppText>
-            ) : null}
+            {error ? <FieldError>{error}</FieldError> : null}
             {footnote}
         </View>
     );

@@ -1,6 +1,8 @@
 import { useContext, useId, useLayoutEffect } from "react";
+import { StyleSheet } from "react-native";
 import Modal from "react-native-modal";
 
+import { space } from "../Config/layout";
 import { SetOverlaysContext } from "./OverlayHost";
 import { useTheme } from "./theme";
 
@@ -11,8 +13,10 @@ const APPEAR_MS = 100;
  * A modal that is open while it is mounted. It is drawn inside its screen and
  * not in a native window of its own, so the keyboard stays up as the focus moves
  * in and out of it, and one can open on top of another.
+ * Its children arrive a render late, which would undo each keystroke on a phone, so
+ * the state of a text field must be held inside it.
  */
-const Overlay = ({ onClose, style, children }) => {
+const Overlay = ({ onClose, style = styles.centre, children }) => {
     const id = useId();
     const { isDark } = useTheme();
     const setOverlays = useContext(SetOverlaysContext);
@@ -44,5 +48,14 @@ const Overlay = ({ onClose, style, children }) => {
 
     return null;
 };
+
+const styles = StyleSheet.create({
+    centre: {
+        margin: 0,
+        paddingHorizontal: space.md,
+        paddingVertical: space.sm,
+        alignItems: "center",
+    },
+});
 
 export default Overlay;

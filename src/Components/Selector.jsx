@@ -51,6 +51,7 @@ const useStyles = themedStyles(colours => ({
     selector: {
         ...row,
         ...cardSurface(colours),
+        justifyContent: "space-between",
         gap: space.sm,
         minHeight: 52,
         paddingHorizontal: space.smd,
@@ -62,7 +63,7 @@ const useStyles = themedStyles(colours => ({
         backgroundColor: colours.tints.primary,
     },
     faulty: { borderColor: colours.danger },
-    words: { flexGrow: 1, flexShrink: 1 },
+    words: { flexShrink: 1 },
 }));
 
 export default Selector;

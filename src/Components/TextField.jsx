@@ -21,6 +21,7 @@ const TextField = ({
     isSought,
     isPill,
     error,
+    isFaulty = Boolean(error),
     footnote,
     icon,
     trailing,
@@ -47,6 +48,7 @@ const TextField = ({
             label={!isPill && label}
             isRequired={isRequired}
             isActive={isFocused}
+            isSought={isSought}
             error={error}
             footnote={footnote}
         >
@@ -58,7 +60,7 @@ const TextField = ({
                         isPill && styles.pill,
                         trailing && styles.withTrailing,
                         isFocused && styles.focused,
-                        error && styles.faulty,
+                        isFaulty && styles.faulty,
                     ]}
                 >
                     {icon && <Icon name={icon} />}

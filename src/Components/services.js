@@ -20,6 +20,9 @@ export const useUser = () => useReference(state => state.user);
 
 export const useDrafts = selector => useStore(useAccount().drafts, selector);
 
+export const useUnsentCount = () =>
+    useDrafts(state => state.drafts.length + state.unreadableCount);
+
 export const useSender = selector => useStore(useAccount().sender, selector);
 
 export const useHaptics = () => {

@@ -10,7 +10,7 @@ const AndroidDatePicker = ({
     cancelLabel,
     onPick,
     onDismiss,
-    ...days
+    day,
 }) => {
     const pick = useEffectEvent((_event, date) => onPick(dayOf(date)));
     const dismiss = useEffectEvent(() => onDismiss());
@@ -19,7 +19,7 @@ const AndroidDatePicker = ({
         // The dialog has no theme option: it follows the native appearance.
         Appearance.setColorScheme(dark ? "dark" : "light");
         DateTimePickerAndroid.open({
-            ...calendarOptions(days),
+            ...calendarOptions(day),
             positiveButton: { label: doneLabel },
             negativeButton: { label: cancelLabel },
             onValueChange: pick,

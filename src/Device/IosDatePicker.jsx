@@ -21,8 +21,6 @@ const Action = ({ label, color, onPress }) => (
 
 const IosDatePicker = ({
     day,
-    minDay,
-    maxDay,
     dark,
     doneLabel,
     cancelLabel,
@@ -38,7 +36,7 @@ const IosDatePicker = ({
             <View style={styles.backdrop} onAccessibilityEscape={onDismiss}>
                 <View style={[styles.card, { backgroundColor: card }]}>
                     <DateTimePicker
-                        {...calendarOptions({ day: chosenDay, minDay, maxDay })}
+                        {...calendarOptions(chosenDay)}
                         display="inline"
                         themeVariant={dark ? "dark" : "light"}
                         accentColor={tint}

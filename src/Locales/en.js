@@ -255,9 +255,6 @@ export default {
         queuedHint:
             "Saved on this phone. It goes by itself when the app is open and connected.",
         returned: "The order came back",
-        placedEarlier: "{{number}} had already been placed",
-        placedEarlierHint:
-            "Your last edits are not in it. Check it, and tell your Zonal Incharge what to change.",
     },
     unsent: {
         title: "Unsent orders",

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { useUser } from "../Components/services";
+import { STACK_OPTIONS } from "../Config/navigation";
 import PasswordScreen from "../Screens/account/PasswordScreen";
 import ProfileScreen from "../Screens/account/ProfileScreen";
 import SettingsScreen from "../Screens/account/SettingsScreen";
@@ -35,12 +36,10 @@ const SCREENS_OF_ROLE = {
     zi: { Queue: QueueScreen, Review: ReviewScreen },
 };
 
-const OPTIONS = { headerShown: false };
-
 const SignedInStack = () => {
     const screens = { ...SHARED_SCREENS, ...SCREENS_OF_ROLE[useUser().role] };
     return (
-        <Stack.Navigator screenOptions={OPTIONS}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
             {Object.entries(screens).map(([name, component]) => (
                 <Stack.Screen key={name} name={name} component={component} />
             ))}

@@ -3,7 +3,7 @@ import { createHabits } from "../stores/habits.js";
 import { bodyOf } from "../stores/storedDrafts.js";
 import { guardClient } from "./guardClient.js";
 import { createHistory } from "./history.js";
-import { createOrderQueries } from "./orderQueries.js";
+import { createOrderCache } from "./orderCache.js";
 import { createReference } from "./reference.js";
 import { createSender } from "./sender.js";
 
@@ -21,7 +21,7 @@ export const createAccount = (
     const client = guardClient(unguarded, { isOpen: () => isOpen, onExpired });
     const shared = { device, userId: user.id, client, canSend };
 
-    const queries = createOrderQueries(canSend);
+    const queries = createOrderCache(canSend);
     const reference = createReference({
         ...shared,
         user,

@@ -18,7 +18,6 @@ export const createSender = ({
         sendingId: null,
         isStalled: false,
         placed: {},
-        placedEarlier: {},
         // Wakes the sender once any unread draft has taken its place in the queue.
         sendNow: drafts.retry,
     }));

@@ -13,6 +13,7 @@ import {
     chooseBank,
     next,
     prepareOrder,
+    startOrder,
     submit,
 } from "./support/wizard.js";
 
@@ -118,4 +119,22 @@ test("an order queued offline comes back if stock fell, and goes once it is mend
     expect(api.backOffice.orders()).toMatchObject([
         { total: 500, paidTotal: 750 },
     ]);
+});
+
+test("money in a sole credit area is not moved unseen when the area is replaced", async () => {
+    const { api, foreground } = await openPhone("rahim");
+    const keepOnly = async area => {
+        api.backOffice.update("dealers", "rahimCo", {
+            creditAreaIds: [area],
+        });
+        await foreground();
+    };
+    await keepOnly("sanitaryArea");
+    await startOrder();
+    await next();
+    await fill("Amount", "750");
+    await next();
+    await keepOnly("tileArea");
+    expect(field("Sanitary (closed)")).toHaveDisplayValue("750");
+    expect(field("Tiles")).toHaveDisplayValue("");
 });

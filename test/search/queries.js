@@ -1,8 +1,9 @@
 // Seeded queries with known right answers, `{kind, text, must, may}`, for any catalogue.
 // `must` holds the ids that have to be found, and `may` others that are fair to show (the word
 // occurs inside a longer one, say). Both come from brute force, sharing no code with the search.
-import { banglaDigits, precompose } from "../../dev/demo/catalogue.js";
+import { precompose } from "../../dev/demo/catalogue.js";
 import { createRandom } from "../../dev/demo/random.js";
+import { toBanglaDigits } from "../../rules/typedNumbers.js";
 
 const JOINERS = /\u200c|\u200d/g;
 const BANGLA_WORD = /[\u0980-\u09e3](?:[\u0980-\u09e3]|\u200c|\u200d)*/g;
@@ -141,7 +142,7 @@ const MAKERS = {
     },
 
     codeBanglaDigits: (row, rows) =>
-        /\d/.test(row.code) && wholeCode(rows, row, banglaDigits(row.code)),
+        /\d/.test(row.code) && wholeCode(rows, row, toBanglaDigits(row.code)),
 
     codeAbsent(row, rows, random) {
         const digits = Array.from(row.code.matchAll(/\d/g));

@@ -2,15 +2,17 @@ import { useState } from "react";
 
 import Dialog from "../../Components/Dialog";
 import MenuRow from "../../Components/MenuRow";
-import { useDrafts, useServices, useUser } from "../../Components/services";
+import {
+    useServices,
+    useUnsentCount,
+    useUser,
+} from "../../Components/services";
 import { useWords } from "../../Components/words";
 
 const SignOutRow = () => {
     const { t } = useWords();
     const { signOut } = useServices().session.getState();
-    const count = useDrafts(
-        state => state.drafts.length + state.unreadableCount,
-    );
+    const count = useUnsentCount();
     const [isAsking, setIsAsking] = useState(false);
     return (
         <>

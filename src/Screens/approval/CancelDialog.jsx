@@ -1,13 +1,14 @@
 import { useState } from "react";
 
 import { findReasonFaults } from "../../../rules/decisions";
-import Dialog from "../../Components/Dialog";
+import DialogPanel from "../../Components/DialogPanel";
+import Overlay from "../../Components/Overlay";
 import TextField from "../../Components/TextField";
 import { useWords } from "../../Components/words";
 
-const CancelDialog = ({ order, request, onClose }) => {
+const CancelPanel = ({ order, request, typedReason, onClose }) => {
     const { t, faultText, errorText } = useWords();
-    const [reason, setReason] = useState("");
+    const [reason, setReason] = useState(typedReason.current);
     const [hasTried, setHasTried] = useState(false);
     const [fault] = findReasonFaults(reason);
 
@@ -19,7 +20,7 @@ const CancelDialog = ({ order, request, onClose }) => {
     };
 
     return (
-        <Dialog
+        <DialogPanel
             title={t("approval.cancelAsk", { number: order.number })}
             closeTitle={t("approval.keepOrder")}
             action={{
@@ -36,15 +37,25 @@ const CancelDialog = ({ order, request, onClose }) => {
                 isRequired
                 label={t("approval.reason")}
                 value={reason}
-                onChangeText={setReason}
+                onChangeText={text => {
+                    typedReason.current = text;
+                    setReason(text);
+                }}
                 error={
                     hasTried &&
                     (faultText(fault) ??
                         (request.error && errorText(request.error)))
                 }
             />
-        </Dialog>
+        </DialogPanel>
     );
 };
+
+/** `typedReason` is a ref, so that closing this loses nothing. */
+const CancelDialog = props => (
+    <Overlay onClose={props.onClose}>
+        <CancelPanel {...props} />
+    </Overlay>
+);
 
 export default CancelDialog;

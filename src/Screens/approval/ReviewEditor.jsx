@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { useEffect, useRef, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 
-import Button from "../../Components/Button";
+import FinalButton from "../../Components/FinalButton";
 import Screen from "../../Components/Screen";
 import TitleBar from "../../Components/TitleBar";
 import { useWords } from "../../Components/words";
@@ -26,15 +26,23 @@ const SECTIONS = {
     delivery: DeliverySection,
 };
 
-const ReviewEditor = ({ order, latest, wasSaved, onSaved, onReload }) => {
+const ReviewEditor = ({
+    order,
+    latest,
+    wasSaved,
+    section,
+    onOpenSection,
+    onSaved,
+    onReload,
+}) => {
     const { t } = useWords();
     const navigation = useNavigation();
-    const { orderForm, request, hasEdits, isOutdated } = useReview(
+    const { orderForm, request, isBusy, hasEdits, isOutdated } = useReview(
         order,
         latest,
     );
-    const [section, setSection] = useState("products");
     const [overlay, setOverlay] = useState(null);
+    const typedReason = useRef("");
     const closeOverlay = () => setOverlay(null);
     const decided = request.data?.decidedAt ? request.data : null;
 
@@ -59,10 +67,10 @@ const ReviewEditor = ({ order, latest, wasSaved, onSaved, onReload }) => {
     };
 
     const button = (action, props) => (
-        <Button
+        <FinalButton
             title={t(`approval.${action}`)}
             isBusy={request.isPending && request.variables.action === action}
-            disabled={request.isPending || (action === "save" && !hasEdits)}
+            disabled={isBusy || (action === "save" && !hasEdits)}
             style={styles.button}
             {...props}
         />
@@ -87,7 +95,8 @@ const ReviewEditor = ({ order, latest, wasSaved, onSaved, onReload }) => {
             <SectionBar
                 sections={Object.keys(SECTIONS)}
                 current={section}
-                onOpen={setSection}
+                openCount={isBusy ? 0 : undefined}
+                onOpen={onOpenSection}
             />
         </>
     );
@@ -102,14 +111,24 @@ const ReviewEditor = ({ order, latest, wasSaved, onSaved, onReload }) => {
                     isSaved={wasSaved && !hasEdits}
                     onReload={onReload}
                 />
-                <Section />
+                {/* An edit made during a save would be lost with its reply. */}
+                <View
+                    style={styles.section}
+                    pointerEvents={isBusy ? "none" : "auto"}
+                >
+                    <Section />
+                </View>
                 {overlay === "faults" && (
-                    <FaultsSheet onGoTo={setSection} onClose={closeOverlay} />
+                    <FaultsSheet
+                        onGoTo={onOpenSection}
+                        onClose={closeOverlay}
+                    />
                 )}
                 {overlay === "cancel" && (
                     <CancelDialog
                         order={order}
                         request={request}
+                        typedReason={typedReason}
                         onClose={closeOverlay}
                     />
                 )}
@@ -120,6 +139,8 @@ const ReviewEditor = ({ order, latest, wasSaved, onSaved, onReload }) => {
 };
 
 const styles = StyleSheet.create({
+    section: { flex: 1 },
+
     button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
 });
 

@@ -15,6 +15,7 @@ const ReviewScreen = ({ route }) => {
     const { t } = useWords();
     const query = useOrder(route.params.id);
     const hasCatalogue = useReference(state => state.phase === "ready");
+    const [section, setSection] = useState("products");
     // The version being edited. It changes only when the ZI saves or reloads.
     const [opened, setOpened] = useState(null);
     if (!opened && query.data && !query.isFetching) {
@@ -34,6 +35,8 @@ const ReviewScreen = ({ route }) => {
                 order={order}
                 latest={query.data}
                 wasSaved={wasSaved}
+                section={section}
+                onOpenSection={setSection}
                 onSaved={saved => setOpened({ order: saved, wasSaved: true })}
                 onReload={reload}
             />

@@ -6,20 +6,19 @@ import { formOfOrder } from "../../../rules/orderForm";
 import { ziEditOf } from "../../../rules/ziEdit";
 import { useHaptics, useServices } from "../../Components/services";
 import { useOrderForm } from "../order-form/useOrderForm";
+import { orderKey } from "../orders/orderQueries";
 
 // A ZI works online, so a new slip goes up at once and no file waits on the phone.
-const uploadingSlips = ({ slipFiles }, client) => ({
-    keep: async fileName => {
-        try {
-            const { url } = await client.uploadSlip(
-                await slipFiles.asUpload(fileName),
-            );
-            return { slipUrl: url };
-        } finally {
-            await slipFiles.remove(fileName);
-        }
-    },
-});
+const uploadSlip = async ({ slipFiles }, client, fileName) => {
+    try {
+        const { url } = await client.uploadSlip(
+            await slipFiles.asUpload(fileName),
+        );
+        return { slipUrl: url };
+    } finally {
+        await slipFiles.remove(fileName);
+    }
+};
 
 const editTextOf = ({ order }) => JSON.stringify(ziEditOf(order));
 
@@ -30,12 +29,15 @@ export const useReview = (order, latest) => {
     const playHaptic = useHaptics();
     const { id, version } = order;
 
+    const { mutateAsync: keep, isPending: isUploading } = useMutation({
+        mutationFn: fileName => uploadSlip(device, client, fileName),
+    });
     const orderForm = useOrderForm({
         initialValues: formOfOrder(order),
         dealerId: order.dealerId,
         // The same version, read later, knows today's stock.
         accepted: latest.version === version ? latest : order,
-        slips: useMemo(() => uploadingSlips(device, client), [device, client]),
+        slips: useMemo(() => ({ keep }), [keep]),
     });
     const { checks } = orderForm;
     const [savedText] = useState(() => editTextOf(checks.getState()));
@@ -50,8 +52,7 @@ export const useReview = (order, latest) => {
     };
     const request = useMutation({
         mutationFn: call,
-        onSuccess: result =>
-            queryClient.setQueryData(["orders", "detail", id], result),
+        onSuccess: result => queryClient.setQueryData(orderKey(id), result),
         onSettled: (result, error) => {
             playHaptic(error ? "error" : "success");
             queryClient.invalidateQueries({ queryKey: ["orders"] });
@@ -62,6 +63,7 @@ export const useReview = (order, latest) => {
     return {
         orderForm,
         request,
+        isBusy: request.isPending || isUploading,
         hasEdits: useStore(checks, state => editTextOf(state) !== savedText),
         isOutdated:
             request.error?.status === 409 ||

@@ -11,13 +11,12 @@ import {
     useAccount,
     useIsOnline,
     useReference,
-    useSender,
     useUser,
 } from "../../Components/services";
+import { useIsOnScreen } from "../../Components/useIsOnScreen";
 import { useWords } from "../../Components/words";
 import { searchOf } from "../order-form/products/catalogue";
-import { PENDING_POLL_MS, useIsOnScreen } from "../orders/orderQueries";
-import PlacedEarlierNotice from "../orders/PlacedEarlierNotice";
+import { PENDING_POLL_MS } from "../orders/orderQueries";
 import NewOrderButton from "../wizard/NewOrderButton";
 import ActionTiles from "./ActionTiles";
 import Greeting from "./Greeting";
@@ -61,7 +60,6 @@ const HomeScreen = ({ navigation }) => {
     const isDealer = useUser().role === "dealer";
     const isOnline = useIsOnline();
     const hasNoCatalogue = useReference(state => state.phase === "failed");
-    const placedEarlier = useSender(state => state.placedEarlier);
     const { counts, recentOrders } = useFreshHistory();
     useIndexedCatalogue();
 
@@ -92,10 +90,7 @@ const HomeScreen = ({ navigation }) => {
             )}
             <FormScroll>
                 {hasNoCatalogue && <CatalogueWait />}
-                {Object.keys(placedEarlier).map(id => (
-                    <PlacedEarlierNotice key={id} orderId={id} />
-                ))}
-                <UnsentBanner />
+                {isDealer && <UnsentBanner />}
                 <OrderCounts counts={counts} />
                 <ActionTiles />
                 {isDealer && counts && <RecentOrders orders={recentOrders} />}

@@ -1,15 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 
 import Notice from "../../Components/Notice";
-import { useDrafts } from "../../Components/services";
+import { useDrafts, useUnsentCount } from "../../Components/services";
 import { useWords } from "../../Components/words";
 
 const UnsentBanner = () => {
     const { t } = useWords();
     const navigation = useNavigation();
-    const count = useDrafts(
-        state => state.drafts.length + state.unreadableCount,
-    );
+    const count = useUnsentCount();
     const queued = useDrafts(
         state =>
             state.drafts.filter(({ status }) => status === "queued").length,

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { parseAmount } from "../../../rules/typedNumbers";
 import AppText from "../../Components/AppText";
 import Button from "../../Components/Button";
+import FieldError from "../../Components/FieldError";
 import Spread from "../../Components/Spread";
 import TextField from "../../Components/TextField";
 import { useFitsTwoColumns } from "../../Components/theme";
@@ -16,12 +17,14 @@ import { useFieldFault } from "./orderFormContext";
  */
 const AmountField = ({ path, value, onChangeText, fill, ...props }) => {
     const { taka, digits } = useWords();
+    const { error, ...tie } = useFieldFault(path);
     const isWide = useFitsTwoColumns();
     const amount = parseAmount(value).value;
     const offersFill = fill.amount > 0 && fill.amount !== amount;
     return (
         <TextField
-            {...useFieldFault(path)}
+            {...tie}
+            isFaulty={Boolean(error)}
             keyboardType="decimal-pad"
             icon="currency-bdt"
             variant="strong"
@@ -30,9 +33,19 @@ const AmountField = ({ path, value, onChangeText, fill, ...props }) => {
             style={styles.amount}
             footnote={
                 <Spread style={isWide ? styles.besideEcho : styles.underEcho}>
-                    <AppText testID="amount-echo" variant="label" tone="hint">
-                        {amount === undefined ? " " : taka(amount)}
-                    </AppText>
+                    {error ? (
+                        <FieldError style={isWide && styles.error}>
+                            {error}
+                        </FieldError>
+                    ) : (
+                        <AppText
+                            testID="amount-echo"
+                            variant="label"
+                            tone="hint"
+                        >
+                            {amount === undefined ? " " : taka(amount)}
+                        </AppText>
+                    )}
                     {offersFill && (
                         <Button
                             look="tinted"
@@ -49,6 +62,7 @@ const AmountField = ({ path, value, onChangeText, fill, ...props }) => {
 
 const styles = StyleSheet.create({
     amount: { textAlign: "right" },
+    error: { flex: 1, textAlign: "right" },
     // It keeps its height, so that nothing moves under a thumb.
     besideEcho: { flexDirection: "row-reverse", minHeight: TOUCH_SIZE },
     underEcho: {

@@ -23,11 +23,7 @@ export const useOrderForm = ({ initialValues, dealerId, accepted, slips }) => {
 
     const [defaultValues] = useState(() => ({
         ...initialValues,
-        allocations: allocationRowsFor(
-            initialValues.allocations,
-            context,
-            device.newId,
-        ),
+        allocations: allocationRowsFor(initialValues, context, device.newId),
     }));
     const form = useForm({ defaultValues });
     const [parts] = useState(() => {
@@ -42,11 +38,12 @@ export const useOrderForm = ({ initialValues, dealerId, accepted, slips }) => {
 
     useLayoutEffect(() => {
         const rows = form.getValues("allocations");
-        const offered = allocationRowsFor(rows, context, parts.newId);
-        if (
-            offered.length !== rows.length ||
-            offered.some(row => !rows.includes(row))
-        ) {
+        const offered = allocationRowsFor(
+            form.getValues(),
+            context,
+            parts.newId,
+        );
+        if (JSON.stringify(offered) !== JSON.stringify(rows)) {
             form.setValue("allocations", offered);
         }
         const check = () =>

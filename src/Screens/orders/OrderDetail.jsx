@@ -7,7 +7,6 @@ import StatusBadge from "../../Components/StatusBadge";
 import { useWords } from "../../Components/words";
 import OrderSummary from "../summary/OrderSummary";
 import LineStages from "./LineStages";
-import PlacedEarlierNotice from "./PlacedEarlierNotice";
 
 const OrderDetail = ({ order }) => {
     const { t, dateTime } = useWords();
@@ -24,7 +23,6 @@ const OrderDetail = ({ order }) => {
                     {order.dealerName}
                 </Fact>
             </Card>
-            <PlacedEarlierNotice orderId={order.id} />
             {order.cancelReason && (
                 <Notice
                     tone="danger"

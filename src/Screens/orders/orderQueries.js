@@ -1,36 +1,21 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useMemo, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+import { useMemo } from "react";
 
 import { useAccount } from "../../Components/services";
+import { useIsOnScreen } from "../../Components/useIsOnScreen";
 
 /** There is no push service, so a pending order on screen is asked after this often. */
 export const PENDING_POLL_MS = 5000;
 
-export const hasPending = orders =>
-    orders.some(order => order?.status === "pending");
+const hasPending = orders => orders.some(order => order?.status === "pending");
 
-const watchAppState = onChange => {
-    const subscription = AppState.addEventListener("change", onChange);
-    return () => subscription.remove();
-};
-
-/** Whether this screen is in front of the user. Nothing is fetched for one that isn't. */
-export const useIsOnScreen = () => {
-    const isFocused = useIsFocused();
-    const appState = useSyncExternalStore(
-        watchAppState,
-        () => AppState.currentState,
-    );
-    return isFocused && appState !== "background";
-};
+export const orderKey = id => ["orders", "detail", id];
 
 /** An order that the phone already holds shows at once, offline too. */
 export const useOrder = id => {
     const { client, history, sender } = useAccount();
     return useQuery({
-        queryKey: ["orders", "detail", id],
+        queryKey: orderKey(id),
         queryFn: () => client.getOrder(id),
         initialData: () =>
             history.getState().recentOrders.find(order => order.id === id) ??
@@ -51,8 +36,10 @@ export const useOrderPages = (key, fetchPage) => {
         initialPageParam: null,
         getNextPageParam: page => page.next,
         enabled: useIsOnScreen(),
+        // A refresh asks for every loaded page, so a longer list waits longer.
         refetchInterval: ({ state }) =>
-            hasPending(ordersIn(state.data)) && PENDING_POLL_MS,
+            hasPending(ordersIn(state.data)) &&
+            PENDING_POLL_MS * state.data.pages.length,
     });
     return { query, orders: useMemo(() => ordersIn(query.data), [query.data]) };
 };

@@ -18,7 +18,8 @@ const SlipScreen = ({ route, navigation }) => {
     const { t } = useWords();
     const { top } = useSafeAreaInsets();
     const source = useSlipSource(route.params);
-    const [phase, setPhase] = useState("loading");
+    const [imagePhase, setPhase] = useState("loading");
+    const phase = source === null ? "failed" : imagePhase;
 
     return (
         <View style={styles.page}>
@@ -32,14 +33,16 @@ const SlipScreen = ({ route, navigation }) => {
             {phase === "failed" ? (
                 <View style={styles.failure}>
                     <AppText tone="onHeader" style={styles.message}>
-                        {t("slip.loadFailed")}
+                        {t(source ? "slip.loadFailed" : "faults.slipMissing")}
                     </AppText>
-                    <Button
-                        look="outlined"
-                        tone="onHeader"
-                        title={t("common.retry")}
-                        onPress={() => setPhase("loading")}
-                    />
+                    {source && (
+                        <Button
+                            look="outlined"
+                            tone="onHeader"
+                            title={t("common.retry")}
+                            onPress={() => setPhase("loading")}
+                        />
+                    )}
                 </View>
             ) : (
                 <Zoomable>

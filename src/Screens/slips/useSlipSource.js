@@ -5,10 +5,10 @@ import { useServices } from "../../Components/services";
 export const hasSlip = ({ slipUrl, slipLocalPath }) =>
     Boolean(slipUrl || slipLocalPath);
 
-/** An image source for a slip: the phone's own file while there is one. Null at first. */
+/** An image source, from the phone's own file while there is one. Undefined at first, and null if the slip is gone. */
 export const useSlipSource = ({ slipUrl, slipLocalPath }) => {
     const { device, account } = useServices();
-    const [source, setSource] = useState(null);
+    const [source, setSource] = useState();
 
     useEffect(() => {
         let isCurrent = true;

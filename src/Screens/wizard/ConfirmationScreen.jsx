@@ -14,7 +14,6 @@ import StatusBadge from "../../Components/StatusBadge";
 import TitleBar from "../../Components/TitleBar";
 import { useWords } from "../../Components/words";
 import { shownStatusOf, STATUS_LOOKS } from "../../Config/statuses";
-import PlacedEarlierNotice from "../orders/PlacedEarlierNotice";
 import { returnReason } from "../orders/returnReason";
 import SendNowButton from "../orders/SendNowButton";
 import TotalsCard from "../summary/TotalsCard";
@@ -78,7 +77,6 @@ const ConfirmationScreen = ({ route, navigation }) => {
             draftId={draftId}
         >
             <FormScroll>
-                <PlacedEarlierNotice orderId={draftId} />
                 <EmptyState
                     {...STATUS_LOOKS[order ? "approved" : outcome]}
                     title={t(`confirmation.${outcome}`)}

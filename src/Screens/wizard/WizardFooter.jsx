@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
 import Button from "../../Components/Button";
+import FinalButton from "../../Components/FinalButton";
 import IconButton from "../../Components/IconButton";
 import { useWords } from "../../Components/words";
 import { useChecks } from "../order-form/orderFormContext";
@@ -49,6 +50,7 @@ const WizardFooter = ({
         );
     }
     const isReview = step === "review";
+    const Onward = isReview ? FinalButton : Button;
     return (
         <>
             <Button
@@ -57,7 +59,7 @@ const WizardFooter = ({
                 onPress={goBack}
                 style={styles.third}
             />
-            <Button
+            <Onward
                 title={t(isReview ? "wizard.submit" : "common.next")}
                 caption={count > 0 && t("wizard.total", { amount: total })}
                 isBusy={isSubmitting}

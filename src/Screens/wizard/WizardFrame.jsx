@@ -50,10 +50,13 @@ const WizardFrame = ({ showsLinesFirst, children, ...props }) => {
             draftId: draft.id,
             blockedCount,
             goTo,
+            // Without a Delivery step, its one field is on Review itself.
             goToFault: section =>
-                section === "products" ? setShowsLines(true) : goTo(section),
+                section === "products"
+                    ? setShowsLines(true)
+                    : steps.includes(section) && goTo(section),
         }),
-        [draft.id, blockedCount, goTo],
+        [draft.id, blockedCount, steps, goTo],
     );
 
     const header = (

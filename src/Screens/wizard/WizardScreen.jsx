@@ -6,6 +6,7 @@ import Screen from "../../Components/Screen";
 import { useAccount, useReference, useUser } from "../../Components/services";
 import TitleBar from "../../Components/TitleBar";
 import { useWords } from "../../Components/words";
+import { STACK_OPTIONS } from "../../Config/navigation";
 import AllocationSection from "../order-form/AllocationSection";
 import DeliverySection from "../order-form/DeliverySection";
 import { OrderFormContext } from "../order-form/orderFormContext";
@@ -29,10 +30,11 @@ const STEP_SCREENS = {
     review: stepScreen(ReviewStep),
 };
 
-const STEP_OPTIONS = { headerShown: false, animation: "none" };
+const STEP_OPTIONS = { ...STACK_OPTIONS, animation: "none" };
 
 const Wizard = ({ route, navigation }) => {
-    const { draft, showsLines } = route.params;
+    // A double tap navigates here twice, and the first draft stands.
+    const [{ draft, showsLines }] = useState(route.params);
     const { drafts } = useAccount();
     const { dealerId } = useUser();
     const [keeper] = useState(() => createDraftKeeper(drafts, draft));

@@ -21,7 +21,6 @@ import {
     useOrderFormContext,
 } from "../orderFormContext";
 import BankFields from "./BankFields";
-import { isBlankPayment } from "./paymentActions";
 import SlipField from "./SlipField";
 
 const TypeFields = memo(({ id, path, type, refNo }) => {
@@ -131,7 +130,7 @@ const PaymentForm = ({ payment, at }) => {
                     tone="danger"
                     title={t("payment.remove")}
                     onPress={
-                        isBlankPayment(payment)
+                        paymentActions.isDroppable(payment)
                             ? remove
                             : () => setIsRemoving(true)
                     }

@@ -46,15 +46,23 @@ export const createPaymentActions = ({ form, checks, newId }, habits) => {
         );
     };
 
+    // A dealer's payment that a ZI has emptied is a fault, not a blank.
+    const isDroppable = payment =>
+        isBlankPayment(payment) &&
+        !checks
+            .getState()
+            .context.accepted?.payments.some(({ id }) => id === payment.id);
+
     const dropBlanks = () => {
-        if (current().some(isBlankPayment)) {
-            replace(current().filter(payment => !isBlankPayment(payment)));
+        if (current().some(isDroppable)) {
+            replace(current().filter(payment => !isDroppable(payment)));
         }
     };
 
     return {
         change,
         open,
+        isDroppable,
         dropBlanks,
         setSlip: (id, slip) => change(id, { ...NO_SLIP, ...slip }),
         remove: id => {

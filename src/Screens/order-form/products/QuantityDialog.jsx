@@ -10,8 +10,9 @@ import { parseQuantity } from "../../../../rules/typedNumbers";
 import { canRemoveLine } from "../../../../rules/ziEdit";
 import AppText from "../../../Components/AppText";
 import Button from "../../../Components/Button";
-import Dialog from "../../../Components/Dialog";
+import DialogPanel from "../../../Components/DialogPanel";
 import IconButton from "../../../Components/IconButton";
+import Overlay from "../../../Components/Overlay";
 import Spread from "../../../Components/Spread";
 import { STAYS_FOCUSED } from "../../../Components/TextBox";
 import TextField from "../../../Components/TextField";
@@ -29,7 +30,7 @@ const readQuantity = (text, mayBeZero) => {
 };
 
 /** A quantity above stock can be kept: the line is flagged, and the order can't be sent. */
-const QuantityDialog = ({ line, onDone, onClose }) => {
+const QuantityPanel = ({ line, onDone, onClose }) => {
     const { t, nameOf, taka, unitName, quantity, digits, faultText } =
         useWords();
     const { role, lineActions } = useOrderFormContext();
@@ -84,7 +85,7 @@ const QuantityDialog = ({ line, onDone, onClose }) => {
     };
 
     return (
-        <Dialog
+        <DialogPanel
             title={nameOf(line)}
             action={{ title: t("common.done"), onPress: finish }}
             onClose={onClose}
@@ -137,9 +138,15 @@ const QuantityDialog = ({ line, onDone, onClose }) => {
                     onPress={remove}
                 />
             )}
-        </Dialog>
+        </DialogPanel>
     );
 };
+
+const QuantityDialog = props => (
+    <Overlay onClose={props.onClose}>
+        <QuantityPanel {...props} />
+    </Overlay>
+);
 
 const styles = StyleSheet.create({ count: { textAlign: "center" } });
 

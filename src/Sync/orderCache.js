@@ -3,7 +3,7 @@ import { QueryClient } from "@tanstack/query-core";
 const mayPass = ({ status }) => status === 0 || status >= 500;
 
 /** The cache of the server's orders, for one sign-in. */
-export const createOrderQueries = canSend => {
+export const createOrderCache = canSend => {
     // By default react-query pauses while offline and fires later, unasked.
     const networkMode = "always";
     const queryClient = new QueryClient({
