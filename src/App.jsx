@@ -1,6 +1,5 @@
 import { useEffect, useState } from "react";
 import { AppState, StatusBar } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import {
     initialWindowMetrics,
     SafeAreaProvider,
@@ -28,16 +27,14 @@ const App = ({ api, device }) => {
     }, [services]);
 
     return (
-        <GestureHandlerRootView>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                <StatusBar barStyle="light-content" />
-                <ServicesContext value={services}>
-                    <PrefsProvider>
-                        <Root />
-                    </PrefsProvider>
-                </ServicesContext>
-            </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <StatusBar barStyle="light-content" />
+            <ServicesContext value={services}>
+                <PrefsProvider>
+                    <Root />
+                </PrefsProvider>
+            </ServicesContext>
+        </SafeAreaProvider>
     );
 };
 

@@ -26,13 +26,15 @@ const AS_METRO_ALLOWS = {
     },
 };
 
+const OUR_SOURCE = { include: /\.jsx?$/, exclude: /\/node_modules\// };
+
 // Without this Babel plugin, an animated style never learns what it depends on.
 const worklets = {
     name: "worklets",
     enforce: "pre",
     transform: {
         filter: {
-            id: { include: /\.jsx?$/, exclude: /\/node_modules\// },
+            id: OUR_SOURCE,
             code: /reanimated|gesture-handler|worklet/,
         },
         async handler(source, filename) {
@@ -49,6 +51,24 @@ const worklets = {
     },
 };
 
+// Metro and Vite's build understand `require`. Vite's dev server needs an import.
+const requireAsImport = {
+    name: "require-as-import",
+    apply: "serve",
+    transform: {
+        filter: { id: OUR_SOURCE, code: "require(" },
+        handler(source) {
+            const imports = [];
+            const code = source.replace(/require\((".+?")\)/g, (call, path) => {
+                const name = `required${imports.length}`;
+                imports.push(`import * as ${name} from ${path};`);
+                return name;
+            });
+            return { code: [code, ...imports].join("\n"), map: null };
+        },
+    },
+};
+
 /** In the mode "memory" the page runs on the in-memory API, and otherwise on the server. */
 export const viteConfigFor = mode => ({
     configFile: false,
@@ -57,7 +77,7 @@ export const viteConfigFor = mode => ({
     cacheDir: pathOf(`../../node_modules/.vite/${mode}`),
     logLevel: "warn",
     clearScreen: false,
-    plugins: [worklets],
+    plugins: [worklets, requireAsImport],
     define: {
         __DEV__: "false",
         global: "globalThis",

@@ -1,8 +1,9 @@
+import { memo } from "react";
 import { Text } from "react-native";
 
 import { TAKA_SIGN } from "../Config/formats";
 import { hasBangla } from "../Config/type";
-import { useTheme } from "./theme";
+import { themedStyles, useTheme } from "./theme";
 
 // Poppins has no taka sign, so an English text borrows it from the Bangla font.
 const withTakaSigns = (text, signStyle) => {
@@ -28,16 +29,13 @@ const AppText = ({
     children,
     ...props
 }) => {
-    const { colours, latin, bangla, systemScaleLimit } = useTheme();
+    const inks = useInks();
+    const { latin, bangla, systemScaleLimit } = useTheme();
     const isBangla = hasBangla(children);
     return (
         <Text
             maxFontSizeMultiplier={systemScaleLimit}
-            style={[
-                (isBangla ? bangla : latin)[variant],
-                { color: colours[tone] },
-                style,
-            ]}
+            style={[(isBangla ? bangla : latin)[variant], inks[tone], style]}
             {...props}
         >
             {isBangla ? children : withTakaSigns(children, bangla[variant])}
@@ -45,4 +43,10 @@ const AppText = ({
     );
 };
 
-export default AppText;
+const useInks = themedStyles(({ gradient, tints, ...colours }) =>
+    Object.fromEntries(
+        Object.entries(colours).map(([tone, color]) => [tone, { color }]),
+    ),
+);
+
+export default memo(AppText);

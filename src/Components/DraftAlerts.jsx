@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useStore } from "zustand";
 
@@ -59,4 +60,4 @@ const DraftAlerts = ({ shownDraftId, isCramped }) => {
     );
 };
 
-export default DraftAlerts;
+export default memo(DraftAlerts);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { MaterialDesignIcons } from "@react-native-vector-icons/material-design-icons/static";
 
 import { useTheme } from "./theme";
@@ -11,4 +12,4 @@ const Icon = ({ name, size = 22, tone = "hint" }) => (
     />
 );
 
-export default Icon;
+export default memo(Icon);

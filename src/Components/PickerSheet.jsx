@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from "react";
+import { useMemo, useState } from "react";
 import { View } from "react-native";
 
 import { corner, row, space, TOUCH_SIZE } from "../Config/layout";
@@ -6,7 +6,7 @@ import { createSearch } from "../Search";
 import AppText from "./AppText";
 import EmptyState from "./EmptyState";
 import Icon from "./Icon";
-import List from "./List";
+import ResultList from "./ResultList";
 import SearchBox from "./SearchBox";
 import Sheet from "./Sheet";
 import { themedStyles } from "./theme";
@@ -28,18 +28,12 @@ const searchOver = options =>
 const Options = ({ options, value, onChoose }) => {
     const styles = useStyles();
     const { t } = useWords();
-    const list = useRef(null);
     const [text, setText] = useState("");
     const search = useMemo(() => searchOver(options), [options]);
     const { products: found, approximate } = useMemo(
         () => search(text),
         [search, text],
     );
-
-    const type = typed => {
-        setText(typed);
-        list.current.scrollToTop();
-    };
 
     const renderOption = ({ item }) => (
         <Touchable
@@ -66,11 +60,10 @@ const Options = ({ options, value, onChoose }) => {
                 <SearchBox
                     label={t("search.label")}
                     value={text}
-                    onChangeText={type}
+                    onChangeText={setText}
                 />
             )}
-            <List
-                ref={list}
+            <ResultList
                 data={found}
                 renderItem={renderOption}
                 ItemSeparatorComponent={null}

@@ -68,6 +68,8 @@ export const createWords = (t, language) => {
         digits: value => formatDigits(value, language),
         taka: amount => formatTaka(amount, language),
         quantity: (count, unit) => `${figure(count)} ${unitName(unit)}`,
+        price: (amount, unit) =>
+            `${formatTaka(amount, language)}/${unitName(unit.replace(/^pcs$/i, "pc"))}`,
         nameOf: ({ nameEn, nameBn }) =>
             (language === "bn" && nameBn?.trim()) || nameEn,
         errorText: error => t([`errors.${error.code}`, "errors.other"]),

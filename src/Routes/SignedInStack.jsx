@@ -11,7 +11,6 @@ import HomeScreen from "../Screens/home/HomeScreen";
 import OrderScreen from "../Screens/orders/OrderScreen";
 import OrdersScreen from "../Screens/orders/OrdersScreen";
 import UnsentScreen from "../Screens/orders/UnsentScreen";
-import SlipScreen from "../Screens/slips/SlipScreen";
 import ConfirmationScreen from "../Screens/wizard/ConfirmationScreen";
 import WizardScreen from "../Screens/wizard/WizardScreen";
 
@@ -21,7 +20,6 @@ const SHARED_SCREENS = {
     Home: HomeScreen,
     Orders: OrdersScreen,
     Order: OrderScreen,
-    Slip: SlipScreen,
     Profile: ProfileScreen,
     Password: PasswordScreen,
     Settings: SettingsScreen,
@@ -36,6 +34,9 @@ const SCREENS_OF_ROLE = {
     zi: { Queue: QueueScreen, Review: ReviewScreen },
 };
 
+// Its gesture and animation libraries are slow to load, and no other screen needs them.
+const loadSlipScreen = () => require("../Screens/slips/SlipScreen").default;
+
 const SignedInStack = () => {
     const screens = { ...SHARED_SCREENS, ...SCREENS_OF_ROLE[useUser().role] };
     return (
@@ -43,6 +44,7 @@ const SignedInStack = () => {
             {Object.entries(screens).map(([name, component]) => (
                 <Stack.Screen key={name} name={name} component={component} />
             ))}
+            <Stack.Screen name="Slip" getComponent={loadSlipScreen} />
         </Stack.Navigator>
     );
 };

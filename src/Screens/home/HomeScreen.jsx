@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import Button from "../../Components/Button";
 import CatalogueWait from "../../Components/CatalogueWait";
 import FormScroll from "../../Components/FormScroll";
+import Later from "../../Components/Later";
 import Notice from "../../Components/Notice";
 import Screen from "../../Components/Screen";
 import {
@@ -93,7 +94,11 @@ const HomeScreen = ({ navigation }) => {
                 {isDealer && <UnsentBanner />}
                 <OrderCounts counts={counts} />
                 <ActionTiles />
-                {isDealer && counts && <RecentOrders orders={recentOrders} />}
+                {isDealer && counts && (
+                    <Later>
+                        <RecentOrders orders={recentOrders} />
+                    </Later>
+                )}
             </FormScroll>
         </Screen>
     );

@@ -1,21 +1,8 @@
-import { memo } from "react";
 import { View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 
-import Icon from "../../Components/Icon";
 import { themedStyles } from "../../Components/theme";
-import Touchable from "../../Components/Touchable";
-import { useWords } from "../../Components/words";
-import { centred, corner, row, space, TOUCH_SIZE } from "../../Config/layout";
-import { isShown } from "./checks";
-import { useChecks } from "./orderFormContext";
-import { SECTION_ICONS, sectionOf } from "./sections";
-
-const faultySections = state => [
-    ...new Set(
-        state.faults.filter(fault => isShown(fault, state)).map(sectionOf),
-    ),
-];
+import { row, space } from "../../Config/layout";
+import SectionTab from "./SectionTab";
 
 /** Shows where the user is and which sections have faults. It opens the first `openCount`. */
 const SectionBar = ({
@@ -23,58 +10,21 @@ const SectionBar = ({
     current,
     openCount = sections.length,
     onOpen,
-}) => {
-    const styles = useStyles();
-    const { t } = useWords();
-    const faulty = useChecks(useShallow(faultySections));
-
-    return (
-        <View role="tablist" style={styles.bar}>
-            {sections.map((section, at) => {
-                const name = t(`sections.${section}`);
-                const isCurrent = section === current;
-                const isFaulty = faulty.includes(section);
-                return (
-                    <Touchable
-                        key={section}
-                        role="tab"
-                        aria-selected={isCurrent}
-                        label={isFaulty ? t("form.hasFaults", { name }) : name}
-                        disabled={at >= openCount}
-                        onPress={() => onOpen(section)}
-                        style={styles.tab}
-                    >
-                        <View style={[styles.link, at > 0 && styles.drawn]} />
-                        <View
-                            style={[styles.disc, isCurrent && styles.current]}
-                        >
-                            <Icon
-                                name={SECTION_ICONS[section]}
-                                size={20}
-                                tone={isCurrent ? "header" : "onHeader"}
-                            />
-                            {isFaulty && (
-                                <View style={styles.mark}>
-                                    <Icon
-                                        name="exclamation-thick"
-                                        size={12}
-                                        tone="onFill"
-                                    />
-                                </View>
-                            )}
-                        </View>
-                        <View
-                            style={[
-                                styles.link,
-                                at < sections.length - 1 && styles.drawn,
-                            ]}
-                        />
-                    </Touchable>
-                );
-            })}
-        </View>
-    );
-};
+}) => (
+    <View role="tablist" style={useStyles().bar}>
+        {sections.map((section, at) => (
+            <SectionTab
+                key={section}
+                section={section}
+                isFirst={at === 0}
+                isLast={at === sections.length - 1}
+                isCurrent={section === current}
+                disabled={at >= openCount}
+                onOpen={onOpen}
+            />
+        ))}
+    </View>
+);
 
 const useStyles = themedStyles(colours => ({
     bar: {
@@ -83,30 +33,6 @@ const useStyles = themedStyles(colours => ({
         paddingHorizontal: space.xs,
         backgroundColor: colours.header,
     },
-    tab: { ...row, flex: 1, height: TOUCH_SIZE, paddingBottom: space.xs },
-    link: { flex: 1, height: 2 },
-    drawn: { backgroundColor: colours.onHeaderTint },
-    disc: {
-        ...centred,
-        width: 34,
-        height: 34,
-        borderRadius: corner.pill,
-        backgroundColor: colours.onHeaderTint,
-        zIndex: 1,
-    },
-    current: { backgroundColor: colours.onHeader },
-    mark: {
-        ...centred,
-        position: "absolute",
-        top: -space.xs,
-        right: -space.xs,
-        width: 18,
-        height: 18,
-        borderRadius: corner.pill,
-        borderWidth: 1,
-        borderColor: colours.onHeader,
-        backgroundColor: colours.danger,
-    },
 }));
 
-export default memo(SectionBar);
+export default SectionBar;

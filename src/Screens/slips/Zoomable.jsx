@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import {
     GestureDetector,
+    GestureHandlerRootView,
     usePanGesture,
     usePinchGesture,
     useSimultaneousGestures,
@@ -93,13 +94,19 @@ const Zoomable = ({ children }) => {
         frame.set({ width: layout.width, height: layout.height });
 
     return (
-        <GestureDetector gesture={gestures}>
-            <View collapsable={false} style={styles.fill} onLayout={measure}>
-                <Animated.View style={[styles.fill, placement]}>
-                    {children}
-                </Animated.View>
-            </View>
-        </GestureDetector>
+        <GestureHandlerRootView>
+            <GestureDetector gesture={gestures}>
+                <View
+                    collapsable={false}
+                    style={styles.fill}
+                    onLayout={measure}
+                >
+                    <Animated.View style={[styles.fill, placement]}>
+                        {children}
+                    </Animated.View>
+                </View>
+            </GestureDetector>
+        </GestureHandlerRootView>
     );
 };
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { totalsOf } from "../../../rules/totals";
 import AppText from "../../Components/AppText";
 import FormScroll from "../../Components/FormScroll";
+import Later from "../../Components/Later";
 import List from "../../Components/List";
 import { useWords } from "../../Components/words";
 import { space } from "../../Config/layout";
@@ -55,7 +56,11 @@ const OrderSummary = ({ order, above, below, LineDetail }) => {
                     </AppText>
                 </View>
             }
-            ListFooterComponent={<View style={styles.cards}>{closing}</View>}
+            ListFooterComponent={
+                <View style={styles.cards}>
+                    <Later>{closing}</Later>
+                </View>
+            }
         />
     );
 };

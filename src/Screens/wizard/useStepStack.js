@@ -19,6 +19,10 @@ export const useStepStack = ({ stack, dispatch, draft, keeper }) => {
     const goTo = useCallback(
         target => {
             Keyboard.dismiss();
+            const { payments } = checks.getState().order;
+            if (target === "payment" && payments.length === 0) {
+                paymentActions.add();
+            }
             dispatch(state => {
                 const routes = stepsUpTo(target, hasLines).map(
                     name =>
@@ -33,7 +37,7 @@ export const useStepStack = ({ stack, dispatch, draft, keeper }) => {
                 });
             });
         },
-        [dispatch, hasLines],
+        [dispatch, hasLines, checks, paymentActions],
     );
 
     // The hardware button changes the step too, so this follows the stack and not `goTo`.
@@ -47,11 +51,8 @@ export const useStepStack = ({ stack, dispatch, draft, keeper }) => {
             paymentActions.dropBlanks();
         }
         lineActions.forgetRemoval();
-        const { reveal, order } = checks.getState();
-        reveal(fault => comesAfter(step, sectionOf(fault)));
-        if (step === "payment" && order.payments.length === 0) {
-            paymentActions.add();
-        }
+        checks.getState().reveal(fault => comesAfter(step, sectionOf(fault)));
+
         keeper.keepPlace({ step, reached });
     }, [step, reached, checks, paymentActions, lineActions, keeper]);
 

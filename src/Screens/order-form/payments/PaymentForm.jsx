@@ -10,6 +10,7 @@ import Card from "../../../Components/Card";
 import Chips from "../../../Components/Chips";
 import Dialog from "../../../Components/Dialog";
 import Field from "../../../Components/Field";
+import Later from "../../../Components/Later";
 import { VERBATIM } from "../../../Components/TextBox";
 import TextField from "../../../Components/TextField";
 import { useWords } from "../../../Components/words";
@@ -96,6 +97,7 @@ const PaymentForm = ({ payment, at }) => {
                 path={`${path}.amount`}
                 label={t("payment.amount")}
                 isRequired
+                autoFocus={at > 0 && payment.amount === ""}
                 value={payment.amount}
                 onChangeText={amount => paymentActions.change(id, { amount })}
                 fill={{
@@ -111,39 +113,41 @@ const PaymentForm = ({ payment, at }) => {
                 type={payment.type}
                 refNo={payment.refNo}
             />
-            <BankFields
-                id={id}
-                path={path}
-                accountId={payment.accountId}
-                bankId={payment.bankId}
-                branchId={payment.branchId}
-            />
-            <SlipField
-                id={id}
-                path={path}
-                slipUrl={payment.slipUrl}
-                slipLocalPath={payment.slipLocalPath}
-            />
-            <View style={styles.buttons}>
-                <Button
-                    look="tinted"
-                    tone="danger"
-                    title={t("payment.remove")}
-                    onPress={
-                        paymentActions.isDroppable(payment)
-                            ? remove
-                            : () => setIsRemoving(true)
-                    }
-                    style={styles.button}
+            <Later>
+                <BankFields
+                    id={id}
+                    path={path}
+                    accountId={payment.accountId}
+                    bankId={payment.bankId}
+                    branchId={payment.branchId}
                 />
-                <Button
-                    look="tinted"
+                <SlipField
+                    id={id}
+                    path={path}
+                    slipUrl={payment.slipUrl}
+                    slipLocalPath={payment.slipLocalPath}
+                />
+                <View style={styles.buttons}>
+                    <Button
+                        look="tinted"
+                        tone="danger"
+                        title={t("payment.remove")}
+                        onPress={
+                            paymentActions.isDroppable(payment)
+                                ? remove
+                                : () => setIsRemoving(true)
+                        }
+                        style={styles.button}
+                    />
+                    <Button
+                        look="tinted"
 
-                    title={t("common.done")}
-                    onPress={finish}
-                    style={styles.button}
-                />
-            </View>
+                        title={t("common.done")}
+                        onPress={finish}
+                        style={styles.button}
+                    />
+                </View>
+            </Later>
             {isRemoving && (
                 <Dialog
                     title={t("payment.removeAsk")}

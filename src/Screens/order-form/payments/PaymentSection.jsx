@@ -1,6 +1,7 @@
 import { LIMITS } from "../../../../rules/limits";
 import Button from "../../../Components/Button";
 import FormScroll from "../../../Components/FormScroll";
+import Later from "../../../Components/Later";
 import Notice from "../../../Components/Notice";
 import { useWords } from "../../../Components/words";
 import TotalsCard from "../../summary/TotalsCard";
@@ -30,25 +31,27 @@ const PaymentSection = () => {
                     <ClosedPayment key={payment.id} payment={payment} at={at} />
                 ),
             )}
-            {payments.length < LIMITS.payments ? (
-                <Button
-                    look="outlined"
-                    icon="plus"
-                    title={t(
-                        payments.length > 0
-                            ? "payment.addAnother"
-                            : "payment.add",
-                    )}
-                    onPress={paymentActions.add}
-                />
-            ) : (
-                <Notice
-                    title={t("faults.tooMany_payments", {
-                        max: LIMITS.payments,
-                    })}
-                />
-            )}
-            <TotalsCard totals={totals} />
+            <Later>
+                {payments.length < LIMITS.payments ? (
+                    <Button
+                        look="outlined"
+                        icon="plus"
+                        title={t(
+                            payments.length > 0
+                                ? "payment.addAnother"
+                                : "payment.add",
+                        )}
+                        onPress={paymentActions.add}
+                    />
+                ) : (
+                    <Notice
+                        title={t("faults.tooMany_payments", {
+                            max: LIMITS.payments,
+                        })}
+                    />
+                )}
+                <TotalsCard totals={totals} />
+            </Later>
         </FormScroll>
     );
 };

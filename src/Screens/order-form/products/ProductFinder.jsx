@@ -1,20 +1,17 @@
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useMemo, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { LIMITS } from "../../../../rules/limits";
 import { availableFor } from "../../../../rules/orderFaults";
 import { isOrderable } from "../../../../rules/reference";
 import Chips from "../../../Components/Chips";
-import List from "../../../Components/List";
 import SearchBox from "../../../Components/SearchBox";
 import { useHaptics, useReference } from "../../../Components/services";
 import { STAYS_FOCUSED } from "../../../Components/TextBox";
 import { useWords } from "../../../Components/words";
 import { useOrderFormContext } from "../orderFormContext";
-import NoProducts from "./NoProducts";
-import ProductRow from "./ProductRow";
+import ProductResults from "./ProductResults";
 import QuantityDialog from "./QuantityDialog";
-import ResultsHeading from "./ResultsHeading";
 import { ALL_CATEGORIES, useProductSearch } from "./useProductSearch";
 
 const whyNotAddable = (product, { order, context }) => {
@@ -38,13 +35,8 @@ const ProductFinder = ({ autoFocus, onAdded }) => {
     const categories = useReference(state => state.data.categories);
     const search = useProductSearch();
     const searchBox = useRef(null);
-    const list = useRef(null);
     const [openLine, setOpenLine] = useState(null);
     const [declined, setDeclined] = useState(null);
-
-    useLayoutEffect(() => {
-        list.current.scrollToTop();
-    }, [search.text, search.categoryId]);
 
     const tabs = useMemo(
         () => [
@@ -68,21 +60,6 @@ const ProductFinder = ({ autoFocus, onAdded }) => {
             }
         },
         [checks, lineActions, playHaptic],
-    );
-
-    const renderProduct = useCallback(
-        ({ item }) => (
-            <ProductRow
-                product={item}
-                whyDeclined={
-                    declined?.id === item.id
-                        ? t(declined.reasonKey, { max: LIMITS.lines })
-                        : null
-                }
-                onPress={choose}
-            />
-        ),
-        [declined, choose, t],
     );
 
     const chooseSoleMatch = () => {
@@ -111,18 +88,10 @@ const ProductFinder = ({ autoFocus, onAdded }) => {
                 value={search.categoryId}
                 onChange={search.setCategoryId}
             />
-            <List
-                ref={list}
-                data={search.products}
-                renderItem={renderProduct}
-                onScrollBeginDrag={Keyboard.dismiss}
-                ListHeaderComponent={
-                    <ResultsHeading
-                        count={search.products.length}
-                        isApproximate={search.isApproximate}
-                    />
-                }
-                ListEmptyComponent={<NoProducts search={search} />}
+            <ProductResults
+                search={search}
+                declined={declined}
+                onChoose={choose}
             />
             {openLine && (
                 <QuantityDialog

@@ -15,7 +15,7 @@ import LineFlags from "./LineFlags";
 
 const ProductRow = ({ product, whyDeclined, onPress }) => {
     const styles = useStyles();
-    const { t, nameOf, taka, unitName, quantity } = useWords();
+    const { t, nameOf, price, quantity } = useWords();
     const isWide = useFitsTwoColumns();
     const stock = useReference(state => state.data.stock[product.id]);
     const line = useChecks(state =>
@@ -40,7 +40,7 @@ const ProductRow = ({ product, whyDeclined, onPress }) => {
                 >
                     <AppText variant="label" tone="primary">
                         {isOrderable(product)
-                            ? `${taka(product.dealerPrice)}/${unitName(product.unit)}`
+                            ? price(product.dealerPrice, product.unit)
                             : t("products.noPrice")}
                     </AppText>
                     {product.mrp > 0 && (

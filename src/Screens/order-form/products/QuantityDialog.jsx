@@ -31,7 +31,7 @@ const readQuantity = (text, mayBeZero) => {
 
 /** A quantity above stock can be kept: the line is flagged, and the order can't be sent. */
 const QuantityPanel = ({ line, onDone, onClose }) => {
-    const { t, nameOf, taka, unitName, quantity, digits, faultText } =
+    const { t, nameOf, taka, price, unitName, quantity, digits, faultText } =
         useWords();
     const { role, lineActions } = useOrderFormContext();
     const available = useChecks(state => availableFor(line, state.context));
@@ -94,10 +94,9 @@ const QuantityPanel = ({ line, onDone, onClose }) => {
                 <AppText variant="caption" tone="hint">
                     {line.code}
                 </AppText>
-                <AppText
-                    variant="tag"
-                    tone="primary"
-                >{`${taka(line.unitPrice)}/${unitName(line.unit)}`}</AppText>
+                <AppText variant="tag" tone="primary">
+                    {price(line.unitPrice, line.unit)}
+                </AppText>
             </Spread>
             <TextField
                 autoFocus

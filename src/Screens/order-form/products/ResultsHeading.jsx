@@ -58,4 +58,4 @@ const ResultsHeading = ({ count, isApproximate }) => {
 
 const styles = StyleSheet.create({ heading: { paddingBottom: space.sm } });
 
-export default ResultsHeading;
+export default memo(ResultsHeading);

@@ -11,29 +11,25 @@ export const useProductSearch = () => {
     const [categoryId, setCategoryId] = useState(ALL_CATEGORIES);
 
     const found = useMemo(() => searchOf(catalogue)(text), [catalogue, text]);
-    const products = useMemo(
-        () =>
-            categoryId === ALL_CATEGORIES
-                ? found.products
-                : found.products.filter(
-                      product => product.categoryId === categoryId,
-                  ),
-        [found, categoryId],
+    return useMemo(
+        () => ({
+            text,
+            categoryId,
+            setCategoryId,
+            // Typing searches every category: a code must not hide behind a forgotten tab.
+            type: typed => {
+                setText(typed);
+                setCategoryId(ALL_CATEGORIES);
+            },
+            products:
+                categoryId === ALL_CATEGORIES
+                    ? found.products
+                    : found.products.filter(
+                          product => product.categoryId === categoryId,
+                      ),
+            isApproximate: found.approximate,
+            countInAll: found.products.length,
+        }),
+        [text, categoryId, found],
     );
-
-    // Typing searches every category: a code must not hide behind a forgotten tab.
-    const type = typed => {
-        setText(typed);
-        setCategoryId(ALL_CATEGORIES);
-    };
-
-    return {
-        text,
-        type,
-        categoryId,
-        setCategoryId,
-        products,
-        isApproximate: found.approximate,
-        countInAll: found.products.length,
-    };
 };
