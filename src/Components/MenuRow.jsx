@@ -1,7 +1,7 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { row, space, TOUCH_SIZE } from "../Config/layout";
-import AppText from "./AppText";
+import Captioned from "./Captioned";
 import Icon from "./Icon";
 import TintedIcon from "./TintedIcon";
 import Touchable from "./Touchable";
@@ -9,14 +9,7 @@ import Touchable from "./Touchable";
 const MenuRow = ({ icon, tone, title, caption, trailing, style, ...props }) => (
     <Touchable style={[styles.row, style]} {...props}>
         <TintedIcon name={icon} tone={tone} />
-        <View style={styles.words}>
-            <AppText variant="label">{title}</AppText>
-            {caption ? (
-                <AppText variant="caption" tone="hint">
-                    {caption}
-                </AppText>
-            ) : null}
-        </View>
+        <Captioned title={title} caption={caption} style={styles.words} />
         {trailing ?? <Icon name="chevron-right" />}
     </Touchable>
 );

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { corner, row, space, TOUCH_SIZE } from "../Config/layout";
 import { createSearch } from "../Search";
 import AppText from "./AppText";
+import Captioned from "./Captioned";
 import EmptyState from "./EmptyState";
 import Icon from "./Icon";
 import ResultList from "./ResultList";
@@ -42,14 +43,11 @@ const Options = ({ options, value, onChoose }) => {
             onPress={() => onChoose(item.id)}
             style={[styles.option, item.id === value && styles.chosen]}
         >
-            <View style={styles.words}>
-                <AppText variant="label">{item.title}</AppText>
-                {item.caption ? (
-                    <AppText variant="caption" tone="hint">
-                        {item.caption}
-                    </AppText>
-                ) : null}
-            </View>
+            <Captioned
+                title={item.title}
+                caption={item.caption}
+                style={styles.words}
+            />
             {item.id === value && <Icon name="check" tone="primary" />}
         </Touchable>
     );

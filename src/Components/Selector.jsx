@@ -1,7 +1,5 @@
-import { View } from "react-native";
-
 import { cardSurface, row, space } from "../Config/layout";
-import AppText from "./AppText";
+import Captioned from "./Captioned";
 import Icon from "./Icon";
 import { themedStyles } from "./theme";
 import Touchable from "./Touchable";
@@ -29,19 +27,13 @@ const Selector = ({
             ]}
             {...props}
         >
-            <View style={styles.words}>
-                <AppText
-                    variant={isChosen ? "label" : "body"}
-                    tone={isChosen ? "text" : "hint"}
-                >
-                    {title}
-                </AppText>
-                {caption ? (
-                    <AppText variant="caption" tone="hint">
-                        {caption}
-                    </AppText>
-                ) : null}
-            </View>
+            <Captioned
+                title={title}
+                caption={caption}
+                variant={isChosen ? "label" : "body"}
+                tone={isChosen ? "text" : "hint"}
+                style={styles.words}
+            />
             <Icon name={icon} tone={isChosen ? "primary" : "hint"} />
         </Touchable>
     );

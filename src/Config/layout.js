@@ -15,4 +15,11 @@ export const cardSurface = colours => ({
     borderWidth: 1,
 });
 
+export const lineCard = colours => ({
+    ...cardSurface(colours),
+    gap: space.xs,
+    paddingHorizontal: space.smd,
+    paddingVertical: space.sm,
+});
+
 export const faintShadow = { boxShadow: "0 1px 2px #0000000F" };

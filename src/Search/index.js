@@ -1,7 +1,7 @@
 // Written here, not taken from a library, because it runs at every keystroke on cheap phones with
-// no JIT. Five search libraries, set up as their READMEs show, got 41 to 68% of our kinds of query
-// right (parts of codes, sizes, Bangla encodings), and those that could be tuned to 99% were 20 or
-// more times slower.
+// no JIT. Dealers type parts of codes, sizes and Bangla in several encodings. With their documented
+// set-ups, five libraries answered only 41 to 68% of such queries, and tuning one up to 99% left it
+// at least 20 times slower than this approach.
 import { createCodeIndex } from "./codeIndex.js";
 import { createEveryTermMatcher } from "./everyTerm.js";
 import { matchMostTerms } from "./mostTerms.js";

@@ -1,9 +1,9 @@
 import { View } from "react-native";
 
-import AppText from "../../Components/AppText";
+import Captioned from "../../Components/Captioned";
 import { themedStyles } from "../../Components/theme";
 import { useWords } from "../../Components/words";
-import { cardSurface, space } from "../../Config/layout";
+import { lineCard } from "../../Config/layout";
 import LineSum from "./LineSum";
 
 const SummaryLine = ({ line, children }) => {
@@ -11,12 +11,7 @@ const SummaryLine = ({ line, children }) => {
     const { nameOf } = useWords();
     return (
         <View testID="summary-line" style={styles.card}>
-            <View>
-                <AppText variant="label">{nameOf(line)}</AppText>
-                <AppText variant="caption" tone="hint">
-                    {line.code}
-                </AppText>
-            </View>
+            <Captioned title={nameOf(line)} caption={line.code} />
             {children}
             <LineSum line={line} />
         </View>
@@ -24,12 +19,7 @@ const SummaryLine = ({ line, children }) => {
 };
 
 const useStyles = themedStyles(colours => ({
-    card: {
-        ...cardSurface(colours),
-        gap: space.xs,
-        paddingHorizontal: space.smd,
-        paddingVertical: space.sm,
-    },
+    card: lineCard(colours),
 }));
 
 export default SummaryLine;

@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { canRemoveLine } from "../../../../rules/ziEdit";
 import AppText from "../../../Components/AppText";
+import Captioned from "../../../Components/Captioned";
 import Icon from "../../../Components/Icon";
 import IconButton from "../../../Components/IconButton";
 import { themedStyles } from "../../../Components/theme";
@@ -24,11 +25,11 @@ const LineRow = ({ line, onEdit }) => {
         <View testID="line" style={[styles.card, isFaulty && styles.faulty]}>
             <Touchable onPress={() => onEdit(line)} style={styles.body}>
                 <View style={styles.heading}>
-                    <View style={styles.name}>
-                        <AppText variant="label">{nameOf(line)}</AppText>
-                        <AppText variant="caption" tone="hint">
-                            {line.code}
-                        </AppText>
+                    <Captioned
+                        title={nameOf(line)}
+                        caption={line.code}
+                        style={styles.name}
+                    >
                         {role === "zi" && (
                             <AppText variant="tag" tone="hint">
                                 {line.addedBy === "zi"
@@ -41,7 +42,7 @@ const LineRow = ({ line, onEdit }) => {
                                       })}
                             </AppText>
                         )}
-                    </View>
+                    </Captioned>
                     <Icon name="pencil-outline" size={20} tone="primary" />
                 </View>
                 <LineSum line={line} />

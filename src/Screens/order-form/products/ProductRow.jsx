@@ -4,11 +4,12 @@ import { View } from "react-native";
 import { isOrderable } from "../../../../rules/reference";
 import AppText from "../../../Components/AppText";
 import Badge from "../../../Components/Badge";
+import Captioned from "../../../Components/Captioned";
 import { useReference } from "../../../Components/services";
 import { themedStyles, useFitsTwoColumns } from "../../../Components/theme";
 import Touchable from "../../../Components/Touchable";
 import { useWords } from "../../../Components/words";
-import { cardSurface, row, space } from "../../../Config/layout";
+import { lineCard, row, space } from "../../../Config/layout";
 import LineSum from "../../summary/LineSum";
 import { useChecks } from "../orderFormContext";
 import LineFlags from "./LineFlags";
@@ -29,12 +30,11 @@ const ProductRow = ({ product, whyDeclined, onPress }) => {
             style={[styles.card, line && styles.ordered]}
         >
             <View style={isWide && styles.columns}>
-                <View style={isWide && styles.name}>
-                    <AppText variant="label">{nameOf(product)}</AppText>
-                    <AppText variant="caption" tone="hint">
-                        {product.code}
-                    </AppText>
-                </View>
+                <Captioned
+                    title={nameOf(product)}
+                    caption={product.code}
+                    style={isWide && styles.name}
+                />
                 <View
                     style={isWide ? styles.figuresBeside : styles.figuresBelow}
                 >
@@ -71,12 +71,7 @@ const ProductRow = ({ product, whyDeclined, onPress }) => {
 };
 
 const useStyles = themedStyles(colours => ({
-    card: {
-        ...cardSurface(colours),
-        gap: space.xs,
-        paddingHorizontal: space.smd,
-        paddingVertical: space.sm,
-    },
+    card: lineCard(colours),
     ordered: { borderColor: colours.primary },
     columns: { flexDirection: "row", gap: space.sm },
     name: { flex: 1 },
