@@ -22,7 +22,7 @@ test("a ZI corrects every part of an order, and approving carries the edits", as
     await zi.tap(zi.tab("payment"));
     await zi.tap(zi.marked("payment"));
     await zi.typeAmount(900);
-    await zi.attachSlip("slip.library", slipPath);
+    await zi.attachSlip("library", slipPath);
     await expect(zi.button("View slip")).toBeVisible();
     await zi.tap(zi.tab("delivery"));
     await zi.choose("Own");

@@ -54,7 +54,7 @@ test("a payment starts as the last one, without its amount, reference or slip", 
     await dealer.searchBox().fill("agrnai");
     await dealer.choose("Agrani Bank");
     await dealer.choose("Agrabad");
-    await dealer.attachSlip("slip.library", slipPath);
+    await dealer.attachSlip("library", slipPath);
     await expect(dealer.button("View slip")).toBeVisible();
 
     await dealer.press("payment.addAnother");
@@ -83,15 +83,12 @@ test("a slip is scaled down to 1600 px and never up, and can be replaced and rem
     page,
 }) => {
     await openPayment(dealer);
-    await dealer.attachSlip("slip.camera", await photoOf(page, 3000, 4000));
+    await dealer.attachSlip("camera", await photoOf(page, 3000, 4000));
     await expect.poll(slipSize(dealer)).toEqual([1200, 1600]);
-    await dealer.attachSlip(
-        "slip.library_again",
-        await photoOf(page, 400, 300),
-    );
+    await dealer.attachSlip("library_again", await photoOf(page, 400, 300));
     await expect.poll(slipSize(dealer)).toEqual([400, 300]);
 
-    await dealer.attachSlip("slip.library_again", {
+    await dealer.attachSlip("library_again", {
         name: "slip.jpg",
         mimeType: "image/jpeg",
         buffer: Buffer.from("no image"),
@@ -107,7 +104,7 @@ test("a denied camera falls back to the library, and offers Settings", async ({
 }) => {
     await setSwitches(page, { cameraDenied: true });
     await openPayment(dealer);
-    await dealer.attachSlip("slip.camera", slipPath);
+    await dealer.attachSlip("camera", slipPath);
     await expect(dealer.button("View slip")).toBeVisible();
     await expect(dealer.button("Open Settings")).toBeVisible();
 });

@@ -53,7 +53,7 @@ const tourPayment = async (user, see) => {
     await see("banks");
     await user.choose("Agrani Bank");
     await user.tap(user.dialog().getByRole("radio").first());
-    await user.attachSlip("slip.library", slipPath);
+    await user.attachSlip("library", slipPath);
     await user.press("slip.view");
     await see("slip");
     await user.press("common.close");

@@ -89,9 +89,9 @@ export const userOf = (page, language = "en") => {
         payDue: amount => user.press("payment.fillDue", { amount }),
         allocateRest: () =>
             user.tap(user.button(t("allocation.putRest")).first()),
-        attachSlip: async (sourceKey, file) => {
+        attachSlip: async (source, file) => {
             const chooser = page.waitForEvent("filechooser");
-            await user.press(sourceKey);
+            await user.press(`slip.${source}`);
             await (await chooser).setFiles(file);
         },
 
@@ -105,7 +105,7 @@ export const userOf = (page, language = "en") => {
             await user.typeAmount(paid);
             await user.choose(t("paymentTypes.cash"));
             if (slip) {
-                await user.attachSlip("slip.library", slip);
+                await user.attachSlip("library", slip);
             }
             await user.next();
             await user.allocateRest();
