@@ -1,17 +1,27 @@
 // What lies between the app and the in-memory API: copying, delay and failure.
+import { findById } from "../../rules/reference.js";
 import { Refusal, refusal } from "../../rules/refusal.js";
-import { quantityOf } from "../../rules/totals.js";
 import { signOut } from "./accounts.js";
+import { patchRow } from "./rows.js";
 
 export const copyOf = value =>
     value === undefined ? undefined : JSON.parse(JSON.stringify(value));
 
-const shortOfStock = line => ({
-    path: `lines.0.${Number.isInteger(line.approvedQty) ? "approvedQty" : "requestedQty"}`,
-    code: "aboveStock",
-    available: Math.max(0, quantityOf(line) - 1),
-    lineId: line.id,
-});
+// The stock really falls, so that the app's next refresh agrees with the refusal.
+const runShort = tables => line => {
+    const { reserved } = findById(tables.products, line.productId);
+    const isZiEdit = !line.requestedQty;
+    const available = isZiEdit ? 0 : line.requestedQty - 1;
+    tables.products = patchRow(tables.products, line.productId, {
+        stock: isZiEdit ? 0 : reserved + available,
+    });
+    return {
+        path: `lines.0.${isZiEdit ? "approvedQty" : "requestedQty"}`,
+        code: "aboveStock",
+        available,
+        lineId: line.id,
+    };
+};
 
 // Each gives the refusal that the caller is to get.
 const FAILURES = {
@@ -23,8 +33,11 @@ const FAILURES = {
     },
     409: ({ operation }) =>
         refusal(operation === "placeOrder" ? "orderIdTaken" : "orderChanged"),
-    422: ({ args }) =>
-        refusal("invalid", args.at(-1)?.lines?.slice(0, 1).map(shortOfStock)),
+    422: ({ args, tables }) =>
+        refusal(
+            "invalid",
+            args.at(-1)?.lines?.slice(0, 1).map(runShort(tables)),
+        ),
     500: () => refusal("serverFault"),
     lostRequest: () => refusal("unreachable"),
     lostReply: async ({ answer }) => {

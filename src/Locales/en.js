@@ -323,6 +323,7 @@ export default {
         approved: "{{number}} approved",
         cancelled: "{{number}} cancelled",
         failed: "That did not go through",
+        unanswered: "No answer, so it may not be saved",
         reload: "Reload",
         needsConnection: "Offline. Saving and deciding need a connection.",
         readOnly: "This order is decided and can't be changed.",

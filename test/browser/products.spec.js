@@ -136,3 +136,26 @@ test("Order again uses today's prices and stock, flags the changes and copies no
     await dealer.next();
     await expect(dealer.field("Amount")).toHaveValue("");
 });
+
+test("the catalogue scrolls far down, and a search starts from the top", async ({
+    dealer,
+    page,
+}) => {
+    await dealer.startOrder();
+    await page.mouse.move(180, 400);
+    const seen = new Set();
+    const scrollOn = async () => {
+        (await dealer.marked("product").allInnerTexts()).forEach(row =>
+            seen.add(row),
+        );
+        await page.mouse.wheel(0, 400);
+        return seen.size;
+    };
+    await expect
+        .poll(scrollOn, { intervals: [100], timeout: 30_000 })
+        .toBeGreaterThan(60);
+
+    await dealer.searchBox().fill("tile");
+    await expect(dealer.text("Stock as of just now")).toBeInViewport();
+    await expect(dealer.marked("product").first()).toContainText(/tile/i);
+});

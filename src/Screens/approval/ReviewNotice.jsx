@@ -2,6 +2,7 @@ import Button from "../../Components/Button";
 import Notice from "../../Components/Notice";
 import { useIsOnline } from "../../Components/services";
 import { useWords } from "../../Components/words";
+import { useChecks } from "../order-form/orderFormContext";
 import { returnReason } from "../orders/returnReason";
 
 /** The one thing that the ZI most needs to know about saving this order. */
@@ -9,6 +10,7 @@ const ReviewNotice = ({ isOutdated, error, isSaved, onReload }) => {
     const words = useWords();
     const { t } = words;
     const isOnline = useIsOnline();
+    const lines = useChecks(state => state.order.lines);
 
     if (isOutdated) {
         return (
@@ -23,12 +25,15 @@ const ReviewNotice = ({ isOutdated, error, isSaved, onReload }) => {
         );
     }
     if (error) {
+        const mayHaveArrived = error.code === "unreachable" && isOnline;
         return (
             <Notice
                 isStrip
                 tone="danger"
-                title={t("approval.failed")}
-                hint={returnReason(error, words)}
+                title={t(
+                    mayHaveArrived ? "approval.unanswered" : "approval.failed",
+                )}
+                hint={returnReason(error, lines, words)}
             />
         );
     }

@@ -77,10 +77,13 @@ const AllocationSection = () => {
                                             ? "allocation.putRest"
                                             : "allocation.takeExcess",
                                     ),
-                                    amount: sumAmounts([
-                                        typedAmountOf({ amount }),
-                                        rest,
-                                    ]),
+                                    amount: Math.max(
+                                        0,
+                                        sumAmounts([
+                                            typedAmountOf({ amount }),
+                                            rest,
+                                        ]),
+                                    ),
                                 }}
                             />
                         ))

@@ -13,14 +13,14 @@ import { useFieldFault } from "./orderFormContext";
 
 /**
  * Taka as typed, echoed in lakh grouping so that an extra zero shows.
- * `fill` is `{ title, amount }`: an amount that one tap puts in.
+ * `fill`, if given, is `{ title, amount }`: an amount that one tap puts in.
  */
 const AmountField = ({ path, value, onChangeText, fill, ...props }) => {
     const { taka, digits } = useWords();
     const { error, ...tie } = useFieldFault(path);
     const isWide = useFitsTwoColumns();
     const amount = parseAmount(value).value;
-    const offersFill = fill.amount > 0 && fill.amount !== amount;
+    const offersFill = fill && fill.amount !== (amount ?? 0);
     return (
         <TextField
             {...tie}

@@ -19,7 +19,7 @@ const useWhyUnsent = ({ draft, shownStatus }) => {
     const isOnline = useIsOnline();
     const isStalled = useSender(state => state.isStalled);
     if (shownStatus === "returned") {
-        return returnReason(draft.returned, words);
+        return returnReason(draft.returned, draft.form.lines, words);
     }
     if (shownStatus !== "queued") {
         return null;

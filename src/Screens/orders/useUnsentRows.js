@@ -9,7 +9,12 @@ import { shownStatusOf } from "../../Config/statuses";
 
 /** Tells a dealer's own orders apart, which the dealer's name would not. */
 export const contentsCaption = ({ locationName, lines }, t) =>
-    [locationName, t("products.count", { count: lines.length })]
+    [
+        locationName,
+        t(lines.length > 0 ? "products.count" : "wizard.paymentOnly", {
+            count: lines.length,
+        }),
+    ]
         .filter(Boolean)
         .join(" · ");
 

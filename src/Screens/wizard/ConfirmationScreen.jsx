@@ -82,7 +82,11 @@ const ConfirmationScreen = ({ route, navigation }) => {
                     title={t(`confirmation.${outcome}`)}
                     hint={
                         outcome === "returned"
-                            ? returnReason(draft.returned, words)
+                            ? returnReason(
+                                  draft.returned,
+                                  draft.form.lines,
+                                  words,
+                              )
                             : t(`confirmation.${outcome}Hint`)
                     }
                 />

@@ -28,7 +28,7 @@ const ReviewStep = () => {
                 <Notice
                     tone="warning"
                     title={t("confirmation.returned")}
-                    hint={returnReason(returned, words)}
+                    hint={returnReason(returned, order.lines, words)}
                 />
             )}
             {faults.length > 0 && (

@@ -100,12 +100,14 @@ const PaymentForm = ({ payment, at }) => {
                 autoFocus={at > 0 && payment.amount === ""}
                 value={payment.amount}
                 onChangeText={amount => paymentActions.change(id, { amount })}
-                fill={{
-                    title: t("payment.fillDue", {
-                        amount: Math.max(0, dueWithoutThis),
-                    }),
-                    amount: dueWithoutThis,
-                }}
+                fill={
+                    dueWithoutThis > 0 && {
+                        title: t("payment.fillDue", {
+                            amount: dueWithoutThis,
+                        }),
+                        amount: dueWithoutThis,
+                    }
+                }
             />
             <TypeFields
                 id={id}
