@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { useLayoutEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { space } from "../Config/layout";
@@ -10,12 +11,22 @@ const idOf = item => item.id;
 
 const Gap = () => <View style={styles.gap} />;
 
+// A layout event can outlive its row's index, and FlashList throws if that index is gone.
+const Cell = ({ onLayout, ...props }) => {
+    const latest = useRef(onLayout);
+    useLayoutEffect(() => {
+        latest.current = onLayout;
+    });
+    return <View onLayout={event => latest.current(event)} {...props} />;
+};
+
 /** Rows are recycled, so they must hold no state of their own. */
 const List = props => (
     <FlashList
         keyExtractor={idOf}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_ANCHORING}
+        CellRendererComponent={Cell}
         ItemSeparatorComponent={Gap}
         contentContainerStyle={styles.content}
         {...props}
