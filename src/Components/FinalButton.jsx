@@ -4,7 +4,7 @@ import Button from "./Button";
 
 const DOUBLE_TAP_MS = 400;
 
-/** For what can't be undone. It ignores the second half of a double tap that brought it up. */
+/** The last button of a task. It ignores the second half of a double tap that brought it up. */
 const FinalButton = ({ disabled, ...props }) => {
     const [isNew, setIsNew] = useState(true);
     useEffect(() => {

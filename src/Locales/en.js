@@ -18,7 +18,7 @@ export default {
         tagline: "Ceramics orders, in one pass",
         submit: "Sign in",
         needsConnection: "Connection needed to sign in",
-        draftsKept: "Your unsent orders are safe on this phone.",
+        draftsKept: "Any unsent orders are safe on this phone.",
     },
     roles: {
         dealer: "Dealer",
@@ -448,6 +448,8 @@ export default {
         notFound: "This order was not found.",
         orderChanged: "Order changed, reload",
         orderDecided: "Order changed, reload",
+        orderIdTaken:
+            "It clashes with another order. Delete it, and enter it again.",
         tooLarge: "The order is too large to send. Split it in two.",
         serverFault: "The server has a problem. Try again in a moment.",
         unavailable: "The server is busy. Try again in a moment.",

@@ -64,3 +64,10 @@ test("when someone else saved first, the ZI's edits stay on screen until they re
     await tap("Reload");
     expectShown("Hold for a day", "3 pcs × ৳250");
 });
+
+test("an approval whose reply is lost still ends in the queue, as approved", async () => {
+    const { api } = await openReview();
+    api.conditions.failNext("approveOrder", "lostReply");
+    await tap("Approve");
+    expectShown("FM-000001 approved");
+});

@@ -37,14 +37,11 @@ const ReviewEditor = ({
 }) => {
     const { t } = useWords();
     const navigation = useNavigation();
-    const { orderForm, request, isBusy, hasEdits, isOutdated } = useReview(
-        order,
-        latest,
-    );
+    const { orderForm, request, decided, isBusy, hasEdits, isOutdated } =
+        useReview(order, latest);
     const [overlay, setOverlay] = useState(null);
     const typedReason = useRef("");
     const closeOverlay = () => setOverlay(null);
-    const decided = request.data?.decidedAt ? request.data : null;
 
     // An effect, so that LeaveGuard has stood down before the screen is left.
     useEffect(() => {

@@ -19,25 +19,26 @@ const ReviewScreen = ({ route }) => {
     // The version being edited. It changes only when the ZI saves or reloads.
     const [opened, setOpened] = useState(null);
     if (!opened && query.data && !query.isFetching) {
-        setOpened({ order: query.data });
+        setOpened({ order: query.data, round: 0 });
     }
 
     if (!opened) {
         return <OrderWait title={t("approval.review")} query={query} />;
     }
-    const { order, wasSaved } = opened;
+    const { order, wasSaved, round } = opened;
+    const reopen = next => setOpened({ ...next, round: round + 1 });
     if (order.status === "pending" && hasCatalogue) {
         const reload = async () =>
-            setOpened({ order: (await query.refetch()).data });
+            reopen({ order: (await query.refetch()).data });
         return (
             <ReviewEditor
-                key={order.version}
+                key={round}
                 order={order}
                 latest={query.data}
                 wasSaved={wasSaved}
                 section={section}
                 onOpenSection={setSection}
-                onSaved={saved => setOpened({ order: saved, wasSaved: true })}
+                onSaved={saved => reopen({ order: saved, wasSaved: true })}
                 onReload={reload}
             />
         );

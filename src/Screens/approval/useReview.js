@@ -60,9 +60,14 @@ export const useReview = (order, latest) => {
         },
     });
 
+    // After a lost reply, the order itself tells that the decision went through.
+    const outcome =
+        request.error?.code === "unreachable" ? latest : request.data;
+
     return {
         orderForm,
         request,
+        decided: outcome?.decidedBy === account.userId ? outcome : null,
         isBusy: request.isPending || isUploading,
         hasEdits: useStore(checks, state => editTextOf(state) !== savedText),
         isOutdated:

@@ -6,6 +6,7 @@ import { totalsOf } from "../../../rules/totals";
 import AppText from "../../Components/AppText";
 import Button from "../../Components/Button";
 import EmptyState from "../../Components/EmptyState";
+import FinalButton from "../../Components/FinalButton";
 import FormScroll from "../../Components/FormScroll";
 import Screen from "../../Components/Screen";
 import { useDrafts, useHaptics, useSender } from "../../Components/services";
@@ -63,7 +64,7 @@ const ConfirmationScreen = ({ route, navigation }) => {
                 style={styles.button}
             />
             {action ? (
-                <Button {...action} style={styles.button} />
+                <FinalButton {...action} style={styles.button} />
             ) : (
                 <SendNowButton draftId={draftId} style={styles.button} />
             )}

@@ -7,6 +7,7 @@ import { themedStyles } from "../../../Components/theme";
 import Touchable from "../../../Components/Touchable";
 import { useWords } from "../../../Components/words";
 import { cardSurface, row, space } from "../../../Config/layout";
+import SlipThumbnail from "../../slips/SlipThumbnail";
 import { hasSlip } from "../../slips/useSlipSource";
 import PaymentFacts from "../../summary/PaymentFacts";
 import { useChecks, useOrderFormContext } from "../orderFormContext";
@@ -21,24 +22,32 @@ const ClosedPayment = ({ payment, at }) => {
         ),
     );
     return (
-        <Touchable
-            testID="payment"
-            onPress={() => paymentActions.open(at)}
-            style={[styles.card, error && styles.faulty]}
-        >
-            <View style={styles.words}>
-                <PaymentFacts
-                    payment={{ ...payment, amount: typedAmountOf(payment) }}
+        <View style={[styles.card, error && styles.faulty]}>
+            <Touchable
+                testID="payment"
+                onPress={() => paymentActions.open(at)}
+                style={styles.body}
+            >
+                <View style={styles.words}>
+                    <PaymentFacts
+                        payment={{ ...payment, amount: typedAmountOf(payment) }}
+                    />
+                    {error && (
+                        <AppText variant="tag" tone="danger">
+                            {error}
+                        </AppText>
+                    )}
+                </View>
+
+                <Icon name="pencil-outline" tone="primary" />
+            </Touchable>
+            {hasSlip(payment) && (
+                <SlipThumbnail
+                    slipUrl={payment.slipUrl}
+                    slipLocalPath={payment.slipLocalPath}
                 />
-                {error && (
-                    <AppText variant="tag" tone="danger">
-                        {error}
-                    </AppText>
-                )}
-            </View>
-            {hasSlip(payment) && <Icon name="paperclip" />}
-            <Icon name="pencil-outline" tone="primary" />
-        </Touchable>
+            )}
+        </View>
     );
 };
 
@@ -47,8 +56,9 @@ const useStyles = themedStyles(colours => ({
         ...row,
         ...cardSurface(colours),
         gap: space.sm,
-        padding: space.smd,
+        paddingHorizontal: space.smd,
     },
+    body: { ...row, flex: 1, gap: space.sm, paddingVertical: space.smd },
     faulty: { borderColor: colours.danger },
     words: { flex: 1 },
 }));

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { quantityOf } from "../../../../rules/totals";
 import { canRemoveLine } from "../../../../rules/ziEdit";
 import AppText from "../../../Components/AppText";
 import Captioned from "../../../Components/Captioned";
@@ -31,7 +32,14 @@ const LineRow = ({ line, onEdit }) => {
                         style={styles.name}
                     >
                         {role === "zi" && (
-                            <AppText variant="tag" tone="hint">
+                            <AppText
+                                variant="tag"
+                                tone={
+                                    quantityOf(line) === line.requestedQty
+                                        ? "hint"
+                                        : "warning"
+                                }
+                            >
                                 {line.addedBy === "zi"
                                     ? t("lines.addedByZi")
                                     : t("lines.requestedCount", {
