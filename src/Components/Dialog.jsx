@@ -1,10 +1,6 @@
 import DialogPanel from "./DialogPanel";
-import Overlay from "./Overlay";
+import { inOverlay } from "./inOverlay";
 
-const Dialog = props => (
-    <Overlay onClose={props.onClose}>
-        <DialogPanel {...props} />
-    </Overlay>
-);
+const Dialog = inOverlay(DialogPanel);
 
 export default Dialog;

@@ -9,14 +9,12 @@ export const FormScrollContext = createContext(null);
 /** Scrolls a form, and keeps the field being typed in, with its error, above the keyboard. */
 const FormScroll = ({ contentContainerStyle, ...props }) => {
     const scroll = useRef(null);
-
     const [sight] = useState(() => createSight(scroll));
 
     return (
         <FormScrollContext value={sight}>
             <ScrollView
                 ref={scroll}
-
                 keyboardShouldPersistTaps="handled"
                 scrollEventThrottle={50}
                 onScroll={sight.onScroll}

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { findReasonFaults } from "../../../rules/decisions";
 import DialogPanel from "../../Components/DialogPanel";
-import Overlay from "../../Components/Overlay";
+import { inOverlay } from "../../Components/inOverlay";
 import TextField from "../../Components/TextField";
 import { useWords } from "../../Components/words";
 
@@ -52,10 +52,6 @@ const CancelPanel = ({ order, request, typedReason, onClose }) => {
 };
 
 /** `typedReason` is a ref, so that closing this loses nothing. */
-const CancelDialog = props => (
-    <Overlay onClose={props.onClose}>
-        <CancelPanel {...props} />
-    </Overlay>
-);
+const CancelDialog = inOverlay(CancelPanel);
 
 export default CancelDialog;

@@ -137,7 +137,6 @@ const ReviewEditor = ({
 
 const styles = StyleSheet.create({
     section: { flex: 1 },
-
     button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
 });
 

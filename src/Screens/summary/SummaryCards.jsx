@@ -7,8 +7,7 @@ import Fact from "../../Components/Fact";
 import { useReference } from "../../Components/services";
 import { useWords } from "../../Components/words";
 import { row, space } from "../../Config/layout";
-import SlipThumbnail from "../slips/SlipThumbnail";
-import { hasSlip } from "../slips/useSlipSource";
+import PaymentSlip from "../slips/PaymentSlip";
 import PaymentFacts from "./PaymentFacts";
 
 /** All of an order but its lines. A part with nothing in it is left out. */
@@ -26,12 +25,7 @@ const SummaryCards = ({ order }) => {
                             <View style={styles.facts}>
                                 <PaymentFacts payment={payment} />
                             </View>
-                            {hasSlip(payment) && (
-                                <SlipThumbnail
-                                    slipUrl={payment.slipUrl}
-                                    slipLocalPath={payment.slipLocalPath}
-                                />
-                            )}
+                            <PaymentSlip payment={payment} />
                         </View>
                     ))}
                 </Card>

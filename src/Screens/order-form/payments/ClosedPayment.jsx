@@ -7,8 +7,7 @@ import { themedStyles } from "../../../Components/theme";
 import Touchable from "../../../Components/Touchable";
 import { useWords } from "../../../Components/words";
 import { cardSurface, row, space } from "../../../Config/layout";
-import SlipThumbnail from "../../slips/SlipThumbnail";
-import { hasSlip } from "../../slips/useSlipSource";
+import PaymentSlip from "../../slips/PaymentSlip";
 import PaymentFacts from "../../summary/PaymentFacts";
 import { useChecks, useOrderFormContext } from "../orderFormContext";
 
@@ -38,15 +37,9 @@ const ClosedPayment = ({ payment, at }) => {
                         </AppText>
                     )}
                 </View>
-
                 <Icon name="pencil-outline" tone="primary" />
             </Touchable>
-            {hasSlip(payment) && (
-                <SlipThumbnail
-                    slipUrl={payment.slipUrl}
-                    slipLocalPath={payment.slipLocalPath}
-                />
-            )}
+            <PaymentSlip payment={payment} />
         </View>
     );
 };

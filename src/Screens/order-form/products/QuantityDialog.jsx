@@ -12,7 +12,7 @@ import AppText from "../../../Components/AppText";
 import Button from "../../../Components/Button";
 import DialogPanel from "../../../Components/DialogPanel";
 import IconButton from "../../../Components/IconButton";
-import Overlay from "../../../Components/Overlay";
+import { inOverlay } from "../../../Components/inOverlay";
 import Spread from "../../../Components/Spread";
 import { STAYS_FOCUSED } from "../../../Components/TextBox";
 import TextField from "../../../Components/TextField";
@@ -141,11 +141,7 @@ const QuantityPanel = ({ line, onDone, onClose }) => {
     );
 };
 
-const QuantityDialog = props => (
-    <Overlay onClose={props.onClose}>
-        <QuantityPanel {...props} />
-    </Overlay>
-);
+const QuantityDialog = inOverlay(QuantityPanel);
 
 const styles = StyleSheet.create({ count: { textAlign: "center" } });
 
